@@ -1,0 +1,35 @@
+import {z} from 'zod';
+
+import {TORQUE_UNITS} from './units.js';
+
+export const LANGUAGES = ['en', 'de'];
+export const CALIBRATION_INTERVAL_LIMITS = {
+  calibrationIntervalMonths: {min: 1, max: 120},
+  calibrationIntervalCycles: {min: 1000, max: 10_000_000},
+};
+
+const createIntervalSchema = key =>
+  z.int().min(CALIBRATION_INTERVAL_LIMITS[key].min).max(CALIBRATION_INTERVAL_LIMITS[key].max);
+
+/** A missing or invalid setting takes its default. A `language` of null follows the device. */
+export const appSettingsSchema = z.object({
+  language: z.enum(LANGUAGES).nullable().catch(null),
+  units: z.enum(TORQUE_UNITS).catch('Nm'),
+  calibrationIntervalMonths: createIntervalSchema('calibrationIntervalMonths').catch(12),
+  calibrationIntervalCycles: createIntervalSchema('calibrationIntervalCycles').catch(250_000),
+});
+
+const getLanguageCode = languageTag => languageTag.split('-')[0];
+
+/**
+ * Returns the UI `language`, and the `locale` for numbers and dates: the device's regional variant
+ * of that language where it has one.
+ */
+export const resolveLocale = (chosenLanguage, deviceLanguageTags) => {
+  const deviceLanguage = deviceLanguageTags
+    .map(getLanguageCode)
+    .find(code => LANGUAGES.includes(code));
+  const language = chosenLanguage ?? deviceLanguage ?? 'en';
+  const locale = deviceLanguageTags.find(tag => getLanguageCode(tag) === language) ?? language;
+  return {language, locale};
+};

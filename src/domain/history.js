@@ -1,0 +1,78 @@
+import {arePsetsEqual, diffPrograms} from './diff.js';
+
+const TRACKED_INFO_KEYS = ['calibrationFactor', 'firmwareVersion', 'softwareVersion'];
+// A tool may store the factor as a 32-bit float.
+const FACTOR_TOLERANCE = 5e-7;
+
+export const areFactorsEqual = (first, second) => Math.abs(first - second) < FACTOR_TOLERANCE;
+
+/**
+ * Describes a write before it is sent: its history `type`, and the `slots` ({slot, pset}),
+ * `toolSettings` and `info` values that it stores.
+ */
+export const createWriteIntent = ({
+  type,
+  sourceName = null,
+  slots = [],
+  toolSettings = {},
+  info = {},
+}) => ({
+  type,
+  sourceName,
+  slots,
+  toolSettings,
+  info,
+});
+
+const diffToolStates = (oldState, newState) => ({
+  ...diffPrograms(oldState, newState),
+  infoChanges: TRACKED_INFO_KEYS.map(key => ({
+    key,
+    oldValue: oldState.info[key],
+    newValue: newState.info[key],
+  })).filter(({oldValue, newValue}) => oldValue !== newValue),
+});
+
+const isSlotIntended = (intent, {slot, newPset}) =>
+  intent.slots.some(write => write.slot === slot && arePsetsEqual(write.pset, newPset));
+
+// The app does not know the values that a factory reset gives the settings.
+const isSettingIntended = (intent, {key, newValue}) =>
+  intent.type === 'reset' || intent.toolSettings[key] === newValue;
+
+const isInfoIntended = (intent, {key, newValue}) =>
+  key === 'calibrationFactor'
+    ? areFactorsEqual(intent.info[key], newValue)
+    : intent.info[key] === newValue;
+
+export const countChanges = ({slotChanges, settingChanges, infoChanges}) =>
+  slotChanges.length + settingChanges.length + infoChanges.length;
+
+/** Splits the changes between two tool states into those that `intent` explains and the others. */
+export const attributeChanges = (oldState, newState, intent) => {
+  const {slotChanges, settingChanges, infoChanges} = diffToolStates(oldState, newState);
+  const selectChanges = isOwn => ({
+    slotChanges: slotChanges.filter(change => isSlotIntended(intent, change) === isOwn),
+    settingChanges: settingChanges.filter(change => isSettingIntended(intent, change) === isOwn),
+    infoChanges: infoChanges.filter(change => isInfoIntended(intent, change) === isOwn),
+  });
+  return {ownChanges: selectChanges(true), externalChanges: selectChanges(false)};
+};
+
+/**
+ * Returns the history entries that lead from `record`, the last known state, to `toolState`. A
+ * write that reached the tool just before a disconnect matches `record.writeIntent`, and so is not
+ * mistaken for a change made elsewhere.
+ */
+export const createHistoryEntries = (record, toolState, {isWriteComplete}) => {
+  const intent = record.writeIntent ?? createWriteIntent({type: 'edit'});
+  const {ownChanges, externalChanges} = attributeChanges(record, toolState, intent);
+  const entries = [];
+  if (countChanges(externalChanges) > 0) {
+    entries.push({type: 'external', sourceName: null, since: record.lastSeen, ...externalChanges});
+  }
+  if (countChanges(ownChanges) > 0 || (isWriteComplete && intent.type !== 'edit')) {
+    entries.push({type: intent.type, sourceName: intent.sourceName, since: null, ...ownChanges});
+  }
+  return entries;
+};

@@ -1,0 +1,13 @@
+export const createListenerSet = () => {
+  const listeners = new Set();
+  return {
+    /** Returns the function that removes `listener`. */
+    addListener: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    notifyListeners: value => [...listeners].forEach(listener => listener(value)),
+  };
+};
