@@ -1,0 +1,4 @@
+export const SERVICE_UUID = 'd6390001-b7de-41f9-bf18-d5f442599047';
+export const WRITE_CHARACTERISTIC_UUID = 'd6390002-b7de-41f9-bf18-d5f442599047';
+export const NOTIFY_CHARACTERISTIC_UUID = 'd6390003-b7de-41f9-bf18-d5f442599047';
+export const COMPANY_ID = 0xffff;

@@ -1,0 +1,8 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+const storage = createAsyncStorage('snugpoint');
+
+export const keyValueStore = {
+  getItem: key => storage.getItem(key),
+  setItem: (key, value) => storage.setItem(key, value),
+};
