@@ -1,0 +1,53 @@
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import AppIcon from './AppIcon.js';
+import AppText from './AppText.js';
+import {CARD_RADIUS, SPACING} from '../assets/theme.js';
+
+export const showSuccessToast = message => {
+  Toast.show({type: 'success', text1: message});
+  AccessibilityInfo.announceForAccessibility(message);
+};
+
+const SuccessToast = ({message}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.toast, {backgroundColor: colors.inverseSurface}]}>
+      <AppIcon icon="check-circle" tone="inverseOnSurface" />
+      <AppText tone="inverseOnSurface" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+};
+
+const TOAST_CONFIG = {success: ({text1}) => (text1 ? <SuccessToast message={text1} /> : null)};
+
+const ToastHost = () => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + SPACING.huge}
+      visibilityTime={3000}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    maxWidth: '92%',
+    padding: SPACING.large,
+    borderRadius: CARD_RADIUS,
+  },
+  message: {flexShrink: 1},
+});
+
+export default ToastHost;

@@ -1,0 +1,111 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
+import {useForm, useFormState} from 'react-hook-form';
+import {Keyboard, StyleSheet, View} from 'react-native';
+
+import PsetFields from './PsetFields.js';
+import {EditorContext} from './useDraftIssues.js';
+import {arePsetsEqual} from '../../domain/diff.js';
+import {createPsetDraft, resolvePsetDraft} from '../../domain/psetDraft.js';
+import {validatePset} from '../../domain/psetValidation.js';
+import {useFormatters} from '../../hooks/useFormatters.js';
+import {useOperation} from '../../hooks/useOperation.js';
+import DiscardGuard from '../dialogs/DiscardGuard.js';
+import OverwriteDialog from '../dialogs/OverwriteDialog.js';
+
+/** A choice cannot take the focus, so a text input next to it scrolls it into view. */
+const getFocusPath = ({path, range}) => {
+  if (range) {
+    return path;
+  }
+  return path.startsWith('steps.') ? path.replace(/\w+$/, 'min') : 'name';
+};
+
+// A component of its own, so that the first keystroke does not re-render the editor.
+const DraftGuard = ({control, hasOtherChanges, isSaved}) => {
+  const {isDirty} = useFormState({control});
+  return <DiscardGuard hasChanges={(isDirty || hasOtherChanges) && !isSaved} />;
+};
+
+/**
+ * Edits `pset` (null for a new one) within `rating`, awaits `onSave(pset)` and goes back. With
+ * `destination` ({slot, isActive}) it asks before it replaces `pset`. `renderScreen(screenProps)`
+ * supplies the frame, and `children` are extra fields beneath the name.
+ */
+const PsetEditor = ({
+  pset,
+  rating,
+  destination,
+  hasOtherChanges = false,
+  onSave,
+  renderScreen,
+  children,
+}) => {
+  const {t, units} = useFormatters();
+  const navigation = useNavigation();
+  const operation = useOperation();
+  const form = useForm({defaultValues: createPsetDraft(pset, units)});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+  const [unconfirmedPset, setUnconfirmedPset] = useState(null);
+  const context = useMemo(() => ({form, rating, isSubmitted}), [form, rating, isSubmitted]);
+
+  // Runs after the render that lifts the discard guard.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const savePset = newPset =>
+    operation.runOperation(async () => {
+      Keyboard.dismiss();
+      await onSave(newPset);
+      setIsSaved(true);
+    });
+
+  const submitDraft = () => {
+    setIsSubmitted(true);
+    const newPset = resolvePsetDraft(form.getValues());
+    const [issue] = validatePset(newPset, rating);
+    if (issue) {
+      form.setFocus(getFocusPath(issue));
+    } else if (destination && pset && !arePsetsEqual(pset, newPset)) {
+      setUnconfirmedPset(newPset);
+    } else {
+      savePset(newPset);
+    }
+  };
+
+  return renderScreen({
+    operation,
+    headerActions: [
+      {label: t('common.save'), disabled: operation.isPending || isSaved, onPress: submitDraft},
+    ],
+    children: (
+      <EditorContext value={context}>
+        <View style={[styles.fields, operation.isPending && styles.blocked]}>
+          <PsetFields>{children}</PsetFields>
+        </View>
+        <DraftGuard control={form.control} hasOtherChanges={hasOtherChanges} isSaved={isSaved} />
+        {unconfirmedPset && pset && (
+          <OverwriteDialog
+            {...destination}
+            oldPset={pset}
+            newPset={unconfirmedPset}
+            onConfirm={() => savePset(unconfirmedPset)}
+            onDismiss={() => setUnconfirmedPset(null)}
+          />
+        )}
+      </EditorContext>
+    ),
+  });
+};
+
+const styles = StyleSheet.create({
+  fields: {flex: 1},
+  // An edit during the save would not be written.
+  blocked: {pointerEvents: 'none', opacity: 0.6},
+});
+
+export default PsetEditor;

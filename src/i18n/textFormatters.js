@@ -1,0 +1,116 @@
+import {MISSING_VALUE, joinDetails} from './valueFormatters.js';
+import {getFinalStep} from '../domain/pset.js';
+import {UNKNOWN_RATING, getSpeedRange, getTorqueRange} from '../domain/psetValidation.js';
+import {UNIT_SYMBOLS, convertRangeFromNm} from '../domain/units.js';
+
+const QUANTITIES = ['torque', 'angle', 'speed'];
+
+/** Creates the formatters that describe Psets, validation issues and errors. */
+export const createTextFormatters = (
+  t,
+  {units, formatFixed, formatNumber, formatQuantity, getUnitSuffix},
+) => {
+  /** Translates a value of the enum `group`. A value that only the tool knows is shown as sent. */
+  const formatOption = (group, value) => {
+    const labels = t(`options.${group}`, {returnObjects: true});
+    return Object.hasOwn(labels, value) ? labels[value] : value;
+  };
+
+  const formatFieldPath = path => {
+    const [, stepIndex, key] = path.match(/^(?:steps\.(\d+)\.)?(.+)$/);
+    const stepLabel = stepIndex && t('editor.step', {number: Number(stepIndex) + 1});
+    return joinDetails(stepLabel, t(`fields.${key}`));
+  };
+
+  /** Formats a field of diffPsets. */
+  const formatField = (field, options) => {
+    if (field === null) {
+      return MISSING_VALUE;
+    }
+    const {kind, value} = field;
+    if (QUANTITIES.includes(kind)) {
+      return formatQuantity(value, kind, options);
+    }
+    if (kind === 'units') {
+      return UNIT_SYMBOLS[value] ?? value;
+    }
+    return ['strategy', 'stepType', 'direction'].includes(kind)
+      ? formatOption(kind, value)
+      : String(value);
+  };
+
+  const formatTarget = step => formatField({kind: step.type, value: step.target});
+
+  const formatPsetSummary = pset => {
+    const shownSteps =
+      pset.strategy === 'torqueAngle' || pset.steps.length === 0
+        ? pset.steps
+        : [getFinalStep(pset)];
+    return joinDetails(
+      formatOption('strategy', pset.strategy),
+      shownSteps.map(formatTarget).join(' + '),
+    );
+  };
+
+  /** Formats both limits so that each is accepted when typed. */
+  const formatRange = (range, torqueUnits) => {
+    const isTorque = range.quantity === 'torque';
+    // With Nm the factor is 1, so angles and speeds are only rounded inward.
+    const {min, max} = convertRangeFromNm(range, isTorque ? torqueUnits : 'Nm');
+    const formatLimit = limit => (isTorque ? formatFixed(limit, 2) : formatNumber(limit));
+    return {
+      min: formatLimit(min),
+      max: formatLimit(max),
+      unit: getUnitSuffix(range.quantity, torqueUnits),
+    };
+  };
+
+  /** Describes an issue of validatePset. */
+  const formatIssue = ({code, range}, torqueUnits = units) => {
+    if (code !== 'range') {
+      return t(`issues.${code}`);
+    }
+    return t(
+      Number.isFinite(range.max) ? 'issues.range' : 'issues.atLeast',
+      formatRange(range, torqueUnits),
+    );
+  };
+
+  const formatRating = (rating, torqueUnits = units) => {
+    const formatInterval = range => {
+      const {min, max, unit} = formatRange(range, torqueUnits);
+      return `${min}–${max}${unit}`;
+    };
+    return rating === UNKNOWN_RATING
+      ? t('common.unknown')
+      : joinDetails(formatInterval(getTorqueRange(rating)), formatInterval(getSpeedRange(rating)));
+  };
+
+  const formatLabelled = (label, value) => t('common.labelled', {label, value});
+
+  /** Describes an issue together with its field, and with its slot when it has one. */
+  const formatLocatedIssue = issue => {
+    const slotLabel = issue.slot && t('psets.slot', {slot: issue.slot});
+    return formatLabelled(joinDetails(slotLabel, formatFieldPath(issue.path)), formatIssue(issue));
+  };
+
+  /** Describes an error from serializeError. */
+  const formatError = ({code, params}) => {
+    if (params.issue) {
+      return formatLocatedIssue(params.issue);
+    }
+    return t([`errors.${code}`, 'errors.UNKNOWN_TOOL_ERROR'], {...params, code});
+  };
+
+  return {
+    formatOption,
+    formatFieldPath,
+    formatField,
+    formatPsetSummary,
+    formatIssue,
+    formatRating,
+    formatLabelled,
+    formatLocatedIssue,
+    formatError,
+  };
+};

@@ -1,0 +1,69 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+
+const closedState = {
+  sessionId: null,
+  // closed, connecting, connected, reconnecting or failed.
+  status: 'closed',
+  error: null,
+  // The last state read from the tool; it stays while the link is down.
+  info: null,
+  psets: null,
+  toolSettings: null,
+};
+
+const slice = createSlice({
+  name: 'connection',
+  initialState: {...closedState, isWriting: false},
+  reducers: {
+    sessionOpened: (state, {payload}) => ({
+      ...state,
+      ...closedState,
+      sessionId: payload,
+      status: 'connecting',
+    }),
+    sessionClosed: state => ({...state, ...closedState}),
+    connectionStatusChanged: (state, {payload}) => ({...state, ...payload}),
+    toolStateRead: (state, {payload}) => ({...state, ...payload}),
+    toolStatusReceived: (state, {payload}) => {
+      if (state.info) {
+        Object.assign(state.info, payload);
+      }
+    },
+    writingChanged: (state, {payload}) => {
+      state.isWriting = payload;
+    },
+  },
+});
+
+export const {
+  sessionOpened,
+  sessionClosed,
+  connectionStatusChanged,
+  toolStateRead,
+  toolStatusReceived,
+  writingChanged,
+} = slice.actions;
+export const connectionReducer = slice.reducer;
+
+export const selectSessionId = state => state.connection.sessionId;
+export const selectConnectionStatus = state => state.connection.status;
+export const selectConnectionError = state => state.connection.error;
+export const selectIsConnected = state => state.connection.status === 'connected';
+export const selectIsWriting = state => state.connection.isWriting;
+export const selectCanWrite = state => selectIsConnected(state) && !selectIsWriting(state);
+export const selectToolInfo = state => state.connection.info;
+export const selectToolPsets = state => state.connection.psets;
+
+export const selectToolState = createSelector(
+  [selectToolInfo, selectToolPsets, state => state.connection.toolSettings],
+  (info, psets, toolSettings) => ({info, psets, toolSettings}),
+);
+
+export const selectToolRating = createSelector(
+  [
+    state => selectToolInfo(state)?.torqueMin,
+    state => selectToolInfo(state)?.torqueMax,
+    state => selectToolInfo(state)?.maxRpm,
+  ],
+  (torqueMin, torqueMax, maxRpm) => ({torqueMin, torqueMax, maxRpm}),
+);

@@ -1,0 +1,34 @@
+import {configureStore} from '@reduxjs/toolkit';
+
+import {createToolSession} from '../protocol/toolSession.js';
+import {createDocumentStore} from '../storage/documentStore.js';
+import {appSettingsReducer} from './slices/appSettingsSlice.js';
+import {connectionReducer} from './slices/connectionSlice.js';
+import {deviceReducer} from './slices/deviceSlice.js';
+import {liveResultsReducer} from './slices/liveResultsSlice.js';
+import {toolRecordsReducer} from './slices/toolRecordsSlice.js';
+
+/** Thunks receive `services`, and the objects that are built on them, as their third argument. */
+export const createAppStore = services => {
+  const extraArgument = {
+    ...services,
+    toolSession: createToolSession(services.toolLink),
+    documentStore: createDocumentStore(services.fileSystem),
+  };
+  return configureStore({
+    reducer: {
+      appSettings: appSettingsReducer,
+      connection: connectionReducer,
+      device: deviceReducer,
+      liveResults: liveResultsReducer,
+      toolRecords: toolRecordsReducer,
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument},
+        // Both checks walk the whole state for each result. Immer freezes it, and actions are checked.
+        immutableCheck: false,
+        serializableCheck: {ignoreState: true},
+      }),
+  });
+};

@@ -1,0 +1,67 @@
+import {v4 as createUuid} from 'uuid';
+
+import {AppError} from '../../domain/appError.js';
+import {getIsoDateTime} from '../../domain/dates.js';
+import {createHistoryEntries, createWriteIntent} from '../../domain/history.js';
+import {writeHistoryEntry} from '../../storage/historyStorage.js';
+import {readToolRecords, updateStoredToolRecord} from '../../storage/toolRecordStorage.js';
+import {
+  toolRecordSaveFailed,
+  toolRecordSaved,
+  toolRecordsLoaded,
+} from '../slices/toolRecordsSlice.js';
+
+const NEW_RECORD_FIELDS = {stationLabel: '', hasUnseenChange: false, pendingWrite: null};
+
+export const loadToolRecords =
+  () =>
+  async (dispatch, getState, {documentStore}) => {
+    dispatch(toolRecordsLoaded(await readToolRecords(documentStore)));
+  };
+
+const saveToolRecord =
+  (serial, getNewRecord) =>
+  async (dispatch, getState, {documentStore}) => {
+    dispatch(toolRecordSaved(await updateStoredToolRecord(documentStore, serial, getNewRecord)));
+  };
+
+export const changeToolRecord = (serial, changes) =>
+  saveToolRecord(serial, record => {
+    if (record === null) {
+      throw new AppError('FILE_WRITE_FAILED', `serial=${serial} has no stored record`);
+    }
+    return {...record, ...changes};
+  });
+
+/** A full disk must not stop work on the tool, so a failure of `thunk` only raises a notice. */
+export const saveOptionalRecord = thunk => dispatch =>
+  dispatch(thunk).catch(() => dispatch(toolRecordSaveFailed()));
+
+/** Call before a write, with the arguments of createWriteIntent. */
+export const recordWriteIntent = (serial, intent) =>
+  saveOptionalRecord(changeToolRecord(serial, {writeIntent: createWriteIntent(intent)}));
+
+/** Makes `toolState` the last known state, and adds its differences to the history. */
+export const recordToolState =
+  (toolState, {isWriteComplete = false} = {}) =>
+  (dispatch, getState, {documentStore}) => {
+    const {serial} = toolState.info;
+    const recordedAt = getIsoDateTime();
+
+    const getNewRecord = async record => {
+      const entries = record ? createHistoryEntries(record, toolState, {isWriteComplete}) : [];
+      for (const entry of entries) {
+        await writeHistoryEntry(documentStore, serial, {...entry, id: createUuid(), recordedAt});
+      }
+      return {
+        ...NEW_RECORD_FIELDS,
+        ...record,
+        ...toolState,
+        ...(entries.some(entry => entry.type === 'external') && {hasUnseenChange: true}),
+        lastSeen: recordedAt,
+        writeIntent: null,
+      };
+    };
+
+    return dispatch(saveOptionalRecord(saveToolRecord(serial, getNewRecord)));
+  };
