@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FFB087</color>
+</resources>
