@@ -1,9 +1,11 @@
 import {errorCodes, keepLocalCopy, pick, types} from '@react-native-documents/picker';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 
 import {AppError} from '../domain/appError.js';
 
 const SILENT_ERROR_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+// An explicit Android intent bypasses the intent filter, so its URI can have any scheme.
+const OPENED_FILE_SCHEME = Platform.OS === 'android' ? 'content://' : 'file://';
 
 /** Resolves with `{uri, name, sizeBytes}`, or null when cancelled. Only `uri` is never null. */
 const pickFile = async () => {
@@ -39,20 +41,45 @@ const getFileName = uri =>
   uri.startsWith('file://') ? decodeURIComponent(uri.split('/').pop()) : null;
 
 export const createFilePicker = () => {
-  let handledInitialUri = null;
+  const listeners = new Set();
+  const pendingFiles = [];
+  let isSubscribed = false;
 
-  /** Calls `listener`, as pickFile resolves, for each file that another app opens in this one. */
+  const deliverPendingFiles = () => {
+    if (listeners.size > 0) {
+      pendingFiles.splice(0).forEach(file => [...listeners].forEach(listener => listener(file)));
+    }
+  };
+
+  const handleUri = uri => {
+    if (uri?.startsWith(OPENED_FILE_SCHEME)) {
+      pendingFiles.push({uri, name: getFileName(uri), sizeBytes: null});
+      deliverPendingFiles();
+    }
+  };
+
+  // Runs once and is never undone: getInitialURL returns the same URI on every call, and on
+  // Android the JavaScript runtime outlives the activity that mounts App.
+  const subscribeToLinking = () => {
+    isSubscribed = true;
+    Linking.addEventListener('url', ({url}) => handleUri(url));
+    // Rejects when the launch intent is unreadable, which leaves no file to open.
+    Linking.getInitialURL().then(handleUri, () => {});
+  };
+
+  /**
+   * Calls `listener`, as pickFile resolves, for each file that another app opens in this one. A
+   * file that arrives while there is no listener goes to the next one, asynchronously.
+   */
   const addOpenedFileListener = listener => {
-    const reportUri = uri => listener({uri, name: getFileName(uri), sizeBytes: null});
-    // getInitialURL returns the same URI on every call.
-    Linking.getInitialURL().then(uri => {
-      if (uri && uri !== handledInitialUri) {
-        handledInitialUri = uri;
-        reportUri(uri);
-      }
-    });
-    const subscription = Linking.addEventListener('url', ({url}) => reportUri(url));
-    return () => subscription.remove();
+    listeners.add(listener);
+    if (!isSubscribed) {
+      subscribeToLinking();
+    }
+    Promise.resolve().then(deliverPendingFiles);
+    return () => {
+      listeners.delete(listener);
+    };
   };
 
   return {pickFile, copyToCache, addOpenedFileListener};

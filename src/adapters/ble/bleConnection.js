@@ -13,14 +13,28 @@ import {MAX_FRAME_BYTES} from '../../protocol/frameCodec.js';
 
 const DEFAULT_MTU = 23;
 const ATT_HEADER_BYTES = 3;
-const ANDROID_GATT_ERROR = 133;
+export const ANDROID_GATT_ERROR = 133;
 const PAIRING_TIMEOUT_MS = 30_000;
 const NATIVE_CALL_TIMEOUT_MS = 10_000;
 
 /**
- * Sets up the connected device `id` and resolves with its ToolLink connection. With `requestsMtu`
- * false the frames stay at 20 bytes. `onLongWriteFailure` reports a phone that accepted a large
- * MTU but cannot write at it.
+ * Ends the connection or the pending attempt of `id`, and always resolves. The library rejects
+ * when there is no connection, and on iOS waits for the OS without a timeout.
+ */
+export const cancelNativeConnection = (manager, id) =>
+  new Promise(resolve => {
+    const timeoutId = setTimeout(resolve, NATIVE_CALL_TIMEOUT_MS);
+    const handleSettled = () => {
+      clearTimeout(timeoutId);
+      resolve();
+    };
+    manager.cancelDeviceConnection(id).then(handleSettled, handleSettled);
+  });
+
+/**
+ * Sets up the connected device `id` and resolves with `{connection, closePromise}`: its ToolLink
+ * connection, and a promise of the completed disconnect. With `requestsMtu` false the frames stay
+ * at 20 bytes. `onLongWriteFailure` reports a phone that accepted a large MTU but cannot write at it.
  */
 export const openBleConnection = async (manager, id, {requestsMtu, onLongWriteFailure}) => {
   const frameListeners = createListenerSet();
@@ -32,13 +46,14 @@ export const openBleConnection = async (manager, id, {requestsMtu, onLongWriteFa
 
   const disconnect = () => {
     if (disconnectPromise === null) {
-      // Rejects when the link is already down.
-      disconnectPromise = manager.cancelDeviceConnection(id).catch(() => {});
+      disconnectPromise = cancelNativeConnection(manager, id);
       subscriptions.forEach(subscription => subscription.remove());
       disconnectListeners.notifyListeners();
     }
     return disconnectPromise;
   };
+
+  const closePromise = new Promise(disconnectListeners.addListener).then(() => disconnectPromise);
 
   // iOS has no timeout for writes or discovery, and can leave them pending after a link loss.
   const limitNativeCall = (name, nativePromise) =>
@@ -136,7 +151,7 @@ export const openBleConnection = async (manager, id, {requestsMtu, onLongWriteFa
     throw error;
   }
 
-  return {
+  const connection = {
     getMaxFrameBytes,
     writeFrame,
     addFrameListener: frameListeners.addListener,
@@ -144,4 +159,5 @@ export const openBleConnection = async (manager, id, {requestsMtu, onLongWriteFa
     setHighPriority,
     disconnect,
   };
+  return {connection, closePromise};
 };

@@ -33,48 +33,66 @@ const convertScanError = ({errorCode, message}) =>
     `scan failed with errorCode=${errorCode}: ${message}`,
   );
 
-/** Returns ToolLink's startScan. The library has one scan, so only one caller scans at a time. */
+/** Returns ToolLink's startScan. The library has one scan, which concurrent callers share. */
 export const createScanStarter = getManager => {
+  const subscribers = new Set();
   let startTimesMs = [];
+  let timeoutId = null;
 
   const getStartDelayMs = () =>
     Platform.OS === 'android' && startTimesMs.length === MAX_START_COUNT
       ? startTimesMs[0] + START_WINDOW_MS - Date.now()
       : 0;
 
-  return ({onAdvertisement, onError}) => {
-    let timeoutId = null;
-    const reportError = error => onError(convertScanError(error));
-    // stopDeviceScan rejects only when the manager is destroyed, which also ends the scan.
-    const stopNativeScan = () =>
-      getManager()
-        .stopDeviceScan()
-        .catch(() => {});
+  const stopNativeScan = () => {
+    clearTimeout(timeoutId);
+    // Rejects only when the manager is destroyed, which also ends the scan.
+    getManager()
+      .stopDeviceScan()
+      .catch(() => {});
+  };
 
-    const startNativeScan = () => {
-      const delayMs = getStartDelayMs();
-      if (delayMs > 0) {
-        timeoutId = setTimeout(startNativeScan, delayMs);
-        return;
-      }
-      startTimesMs = [...startTimesMs, Date.now()].slice(-MAX_START_COUNT);
-      timeoutId = setTimeout(restartNativeScan, RESTART_INTERVAL_MS);
-      getManager()
-        .startDeviceScan([SERVICE_UUID], SCAN_OPTIONS, (error, device) =>
-          error ? reportError(error) : onAdvertisement(parseAdvertisement(device)),
-        )
-        .catch(reportError);
-    };
+  const reportDevice = device =>
+    [...subscribers].forEach(({onAdvertisement}) => onAdvertisement(parseAdvertisement(device)));
 
-    const restartNativeScan = () => {
-      stopNativeScan();
-      startNativeScan();
-    };
+  // An error ends the native scan, and with it every subscription.
+  const reportError = error => {
+    const endedSubscribers = [...subscribers];
+    subscribers.clear();
+    stopNativeScan();
+    endedSubscribers.forEach(({onError}) => onError(convertScanError(error)));
+  };
 
+  const startNativeScan = () => {
+    const delayMs = getStartDelayMs();
+    if (delayMs > 0) {
+      timeoutId = setTimeout(startNativeScan, delayMs);
+      return;
+    }
+    startTimesMs = [...startTimesMs, Date.now()].slice(-MAX_START_COUNT);
+    timeoutId = setTimeout(restartNativeScan, RESTART_INTERVAL_MS);
+    getManager()
+      .startDeviceScan([SERVICE_UUID], SCAN_OPTIONS, (error, device) =>
+        error ? reportError(error) : reportDevice(device),
+      )
+      .catch(reportError);
+  };
+
+  const restartNativeScan = () => {
+    stopNativeScan();
     startNativeScan();
+  };
+
+  return ({onAdvertisement, onError}) => {
+    const subscriber = {onAdvertisement, onError};
+    subscribers.add(subscriber);
+    if (subscribers.size === 1) {
+      startNativeScan();
+    }
     return () => {
-      clearTimeout(timeoutId);
-      stopNativeScan();
+      if (subscribers.delete(subscriber) && subscribers.size === 0) {
+        stopNativeScan();
+      }
     };
   };
 };
