@@ -5,12 +5,16 @@ import Toast from 'react-native-toast-message';
 
 import AppIcon from './AppIcon.js';
 import AppText from './AppText.js';
+import ErrorNotice from './ErrorNotice.js';
 import {CARD_RADIUS, SPACING} from '../assets/theme.js';
 
 export const showSuccessToast = message => {
   Toast.show({type: 'success', text1: message});
   AccessibilityInfo.announceForAccessibility(message);
 };
+
+/** For an error whose screen has been left. It stays until it is dismissed. */
+export const showErrorToast = error => Toast.show({type: 'error', autoHide: false, props: {error}});
 
 const SuccessToast = ({message}) => {
   const {colors} = useTheme();
@@ -24,7 +28,14 @@ const SuccessToast = ({message}) => {
   );
 };
 
-const TOAST_CONFIG = {success: ({text1}) => (text1 ? <SuccessToast message={text1} /> : null)};
+const TOAST_CONFIG = {
+  success: ({text1}) => (text1 ? <SuccessToast message={text1} /> : null),
+  error: ({props, hide}) => (
+    <View style={styles.errorToast}>
+      <ErrorNotice error={props.error} onDismiss={() => hide()} />
+    </View>
+  ),
+};
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
@@ -48,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
   },
   message: {flexShrink: 1},
+  errorToast: {width: '92%'},
 });
 
 export default ToastHost;

@@ -35,6 +35,15 @@ const flattenPset = pset => {
   ]);
 };
 
+/** Orders the general fields first, then each step, then the prevailing window. */
+const getSectionRank = path => {
+  const [section, stepIndex] = path.split('.');
+  if (section === 'steps') {
+    return Number(stepIndex);
+  }
+  return section === 'prevailing' ? Number.MAX_SAFE_INTEGER : -1;
+};
+
 /**
  * Returns `{path, oldField, newField}` for each field in which `oldPset` and `newPset` differ.
  * A Pset is null for an empty slot, and a field is null where its Pset lacks it.
@@ -43,6 +52,7 @@ export const diffPsets = (oldPset, newPset) => {
   const oldFields = flattenPset(oldPset);
   const newFields = flattenPset(newPset);
   return [...new Set([...newFields.keys(), ...oldFields.keys()])]
+    .sort((first, second) => getSectionRank(first) - getSectionRank(second))
     .map(path => ({
       path,
       oldField: oldFields.get(path) ?? null,

@@ -1,7 +1,7 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {showSuccessToast} from '../components/ToastHost.js';
+import {showErrorToast, showSuccessToast} from '../components/ToastHost.js';
 import {AppError, serializeError} from '../domain/appError.js';
 
 /** Returns what a screen shows for `error`: null for a cancellation. Logs a defect. */
@@ -18,9 +18,17 @@ export const convertToScreenError = error => {
  */
 export const useOperation = () => {
   const dispatch = useDispatch();
+  const isMountedRef = useRef(false);
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState(null);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const runOperation = useCallback(async runTask => {
     if (isRunningRef.current) {
@@ -32,7 +40,11 @@ export const useOperation = () => {
     try {
       await runTask();
     } catch (taskError) {
-      setError(convertToScreenError(taskError));
+      const screenError = convertToScreenError(taskError);
+      setError(screenError);
+      if (screenError && !isMountedRef.current) {
+        showErrorToast(screenError);
+      }
     }
     isRunningRef.current = false;
     setIsPending(false);

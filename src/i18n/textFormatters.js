@@ -89,9 +89,12 @@ export const createTextFormatters = (
   const formatLabelled = (label, value) => t('common.labelled', {label, value});
 
   /** Describes an issue together with its field, and with its slot when it has one. */
-  const formatLocatedIssue = issue => {
+  const formatLocatedIssue = (issue, torqueUnits) => {
     const slotLabel = issue.slot && t('psets.slot', {slot: issue.slot});
-    return formatLabelled(joinDetails(slotLabel, formatFieldPath(issue.path)), formatIssue(issue));
+    return formatLabelled(
+      joinDetails(slotLabel, formatFieldPath(issue.path)),
+      formatIssue(issue, torqueUnits),
+    );
   };
 
   /** Describes an error from serializeError. */

@@ -120,6 +120,12 @@ export const createSimulatedTool = ({seed = 1, ...options}) => {
     clearFaults: () => faults.splice(0),
 
     emitResult,
+    /** Logs `count` results without events, as if they were run while no phone was connected. */
+    logResults: (count, fields) => {
+      for (let index = 0; index < count; index++) {
+        emitResult({isEventLost: true, ...fields});
+      }
+    },
     /** Runs the active Pset. Does nothing when the tool is locked or has no active Pset. */
     pullTrigger: ({status = 'OK', ...fields} = {}) => {
       const {activeSlot, locked} = state.info;

@@ -15,7 +15,9 @@ export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync
 
 /** Runs `runAction`, which changes a fake, and lets the app react for `durationMs`. */
 export const runAndAdvance = async (runAction, durationMs = 1000) => {
-  await act(async () => runAction());
+  await act(async () => {
+    runAction();
+  });
   await advanceTime(durationMs);
 };
 

@@ -20,26 +20,31 @@ const DialogFrame = ({title, action, dismissLabel, onDismiss, children}) => {
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t('common.close')}
           style={styles.backdrop}
-          contentContainerStyle={[styles.dialog, {backgroundColor: colors.surface}]}>
-          <ScrollView
+          contentContainerStyle={styles.surface}>
+          <View
             role="dialog"
-            aria-label={title}
             testID="dialog"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            <AppText variant="titleLarge" role="heading">
-              {title}
-            </AppText>
-            {children}
-            <WrapRow>
-              <AppButton
-                label={dismissLabel ?? t('common.cancel')}
-                tone="secondary"
-                onPress={onDismiss}
-              />
-              {action && <AppButton isFilled {...action} />}
-            </WrapRow>
-          </ScrollView>
+            style={[styles.dialog, {backgroundColor: colors.surface}]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              persistentScrollbar
+              contentContainerStyle={styles.content}>
+              <AppText variant="titleLarge" role="heading">
+                {title}
+              </AppText>
+              {children}
+            </ScrollView>
+            <View style={[styles.buttons, {borderColor: colors.outlineVariant}]}>
+              <WrapRow>
+                <AppButton
+                  label={dismissLabel ?? t('common.cancel')}
+                  tone="secondary"
+                  onPress={onDismiss}
+                />
+                {action && <AppButton isFilled {...action} />}
+              </WrapRow>
+            </View>
+          </View>
         </Modal>
       </View>
     </KeyboardAvoidingView>
@@ -49,8 +54,11 @@ const DialogFrame = ({title, action, dismissLabel, onDismiss, children}) => {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   backdrop: {alignItems: 'center', padding: SPACING.large},
-  dialog: {width: '100%', maxWidth: 520, maxHeight: '100%', borderRadius: CARD_RADIUS},
+  // On iOS, Paper's Surface is two nested views, and only `height` bounds both.
+  surface: {height: '100%', width: '100%', alignItems: 'center', shadowColor: 'transparent'},
+  dialog: {flexShrink: 1, width: '100%', maxWidth: 520, borderRadius: CARD_RADIUS},
   content: {padding: SPACING.large, gap: SPACING.large},
+  buttons: {paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium, borderTopWidth: 1},
 });
 
 export default DialogFrame;

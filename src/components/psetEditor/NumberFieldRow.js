@@ -30,18 +30,14 @@ const DraftField = ({path, value, ...fieldProps}) => {
  * the first Save, errors wait until the focus has left the row.
  */
 const NumberFieldRow = ({fields, quantity, draft, getIssue}) => {
-  const {t, formatIssue, formatLabelled} = useFormatters();
+  const {formatIssue, formatLabelled} = useFormatters();
   const {isSubmitted} = useEditor();
   const [isFocused, setIsFocused] = useState(false);
 
   const getErrorMessage = path => {
     const issue = getIssue(path);
-    const isBlank = isBlankField(get(draft, path));
-    if (!issue || (!isSubmitted && (isFocused || isBlank))) {
-      return null;
-    }
-    const rangeMessage = formatIssue({...issue, code: 'range'}, draft.units);
-    return isBlank || issue.code === 'range' ? rangeMessage : t(`issues.${issue.code}`);
+    const isShown = isSubmitted || (!isFocused && !isBlankField(get(draft, path)));
+    return issue && isShown ? formatIssue(issue, draft.units) : null;
   };
 
   return (

@@ -3,6 +3,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {useForm, useFormState} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
+import IssueNotice from './IssueNotice.js';
 import PsetFields from './PsetFields.js';
 import {EditorContext} from './useDraftIssues.js';
 import {arePsetsEqual} from '../../domain/diff.js';
@@ -45,7 +46,8 @@ const PsetEditor = ({
   const navigation = useNavigation();
   const operation = useOperation();
   const form = useForm({defaultValues: createPsetDraft(pset, units)});
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [blockingPath, setBlockingPath] = useState(null);
+  const isSubmitted = blockingPath !== null;
   const [isSaved, setIsSaved] = useState(false);
   const [unconfirmedPset, setUnconfirmedPset] = useState(null);
   const context = useMemo(() => ({form, rating, isSubmitted}), [form, rating, isSubmitted]);
@@ -65,9 +67,9 @@ const PsetEditor = ({
     });
 
   const submitDraft = () => {
-    setIsSubmitted(true);
     const newPset = resolvePsetDraft(form.getValues());
     const [issue] = validatePset(newPset, rating);
+    setBlockingPath(issue?.path ?? null);
     if (issue) {
       form.setFocus(getFocusPath(issue));
     } else if (destination && pset && !arePsetsEqual(pset, newPset)) {
@@ -84,6 +86,7 @@ const PsetEditor = ({
     ],
     children: (
       <EditorContext value={context}>
+        {blockingPath && <IssueNotice path={blockingPath} />}
         <View style={[styles.fields, operation.isPending && styles.blocked]}>
           <PsetFields>{children}</PsetFields>
         </View>

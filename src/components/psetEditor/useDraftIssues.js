@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
-import {useWatch} from 'react-hook-form';
+import {get, useWatch} from 'react-hook-form';
 
-import {resolvePsetDraft} from '../../domain/psetDraft.js';
+import {isBlankField, resolvePsetDraft} from '../../domain/psetDraft.js';
 import {validatePset} from '../../domain/psetValidation.js';
 
 /** Holds `{form, rating, isSubmitted}`. It does not change on a keystroke, as FormProvider can. */
@@ -18,5 +18,10 @@ export const useDraftIssues = watchedPaths => {
   useWatch({control: form.control, name: [...watchedPaths, 'strategy', 'units']});
   const draft = form.getValues();
   const issues = validatePset(resolvePsetDraft(draft), rating);
-  return {draft, getIssue: path => issues.find(issue => issue.path === path)};
+  const getIssue = path => {
+    const issue = issues.find(candidate => candidate.path === path);
+    // For a blank number field, the allowed range says more than "not a number".
+    return issue?.range && isBlankField(get(draft, path)) ? {...issue, code: 'range'} : issue;
+  };
+  return {draft, getIssue};
 };
