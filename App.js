@@ -10,6 +10,7 @@ import {Provider, useDispatch, useSelector} from 'react-redux';
 import {darkTheme, lightTheme} from './src/assets/theme.js';
 import ErrorBoundary from './src/components/ErrorBoundary.js';
 import LocaleProvider from './src/components/LocaleProvider.js';
+import OpenedFileHandler from './src/components/OpenedFileHandler.js';
 import ToastHost from './src/components/ToastHost.js';
 import {selectAppSettings} from './src/redux/slices/appSettingsSlice.js';
 import {selectToolInfo} from './src/redux/slices/connectionSlice.js';
@@ -52,6 +53,7 @@ const AppContent = ({theme}) => {
                     {renderScreens(TOOL_ROUTES)}
                   </Stack.Group>
                 </Stack.Navigator>
+                <OpenedFileHandler />
               </NavigationContainer>
             </Portal.Host>
           </ErrorBoundary>

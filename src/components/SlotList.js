@@ -1,11 +1,9 @@
-import {StyleSheet, View} from 'react-native';
-
 import AppText from './AppText.js';
+import BadgeRow from './BadgeRow.js';
 import ItemList from './ItemList.js';
 import ListRow from './ListRow.js';
 import RowAvatar from './RowAvatar.js';
 import StatusBadge from './StatusBadge.js';
-import {SPACING} from '../assets/theme.js';
 import {SLOTS, SLOT_COUNT, countPsets} from '../domain/pset.js';
 import {validatePset} from '../domain/psetValidation.js';
 import {useFormatters} from '../hooks/useFormatters.js';
@@ -28,10 +26,10 @@ const SlotRow = ({slot, pset, rating, isActive, onOpen, onOpenMenu}) => {
       }
       onPress={pset || onOpenMenu ? () => onOpen(slot) : undefined}>
       {(isActive || issue) && (
-        <View style={styles.badges}>
+        <BadgeRow>
           {isActive && <StatusBadge tone="success" icon="play-circle" label={t('psets.active')} />}
           {issue && <StatusBadge tone="warning" label={t('psets.invalid')} />}
-        </View>
+        </BadgeRow>
       )}
       {issue && <AppText tone="warning">{formatLocatedIssue(issue)}</AppText>}
     </ListRow>
@@ -62,9 +60,5 @@ const SlotList = ({psets, activeSlot, header, ...rowProps}) => {
     />
   );
 };
-
-const styles = StyleSheet.create({
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny, marginTop: SPACING.tiny},
-});
 
 export default SlotList;

@@ -7,6 +7,7 @@ import {
   getFinalStep,
   getMonitoredQuantity,
 } from './pset.js';
+import {isValidName} from './text.js';
 import {TORQUE_UNITS, roundTorque} from './units.js';
 
 const MIN_SPEED_RPM = 50;
@@ -28,9 +29,7 @@ const checkOption = (path, value, options) =>
   options.includes(value) ? [] : [{path, code: 'unknownOption'}];
 
 const checkName = name =>
-  name.trim() !== '' && [...name].length <= MAX_PSET_NAME_LENGTH
-    ? []
-    : [{path: 'name', code: 'psetName'}];
+  isValidName(name, MAX_PSET_NAME_LENGTH) ? [] : [{path: 'name', code: 'psetName'}];
 
 export const getTorqueRange = ({torqueMin, torqueMax}) => ({
   quantity: 'torque',

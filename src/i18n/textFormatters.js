@@ -8,7 +8,7 @@ const QUANTITIES = ['torque', 'angle', 'speed'];
 /** Creates the formatters that describe Psets, validation issues and errors. */
 export const createTextFormatters = (
   t,
-  {units, formatFixed, formatNumber, formatQuantity, getUnitSuffix},
+  {units, formatFileSize, formatFixed, formatNumber, formatQuantity, getUnitSuffix},
 ) => {
   /** Translates a value of the enum `group`. A value that only the tool knows is shown as sent. */
   const formatOption = (group, value) => {
@@ -98,14 +98,37 @@ export const createTextFormatters = (
   };
 
   /** Describes an error from serializeError. */
-  const formatError = ({code, params}) => {
-    if (params.issue) {
-      return formatLocatedIssue(params.issue);
+  const formatError = ({code, params: {issue, maxBytes, ...params}}) =>
+    t([`errors.${code}`, 'errors.UNKNOWN_TOOL_ERROR'], {
+      ...params,
+      code,
+      issue: issue && formatLocatedIssue(issue),
+      maxSize: maxBytes && formatFileSize(maxBytes),
+    });
+
+  const formatSettingValue = value => {
+    if (typeof value === 'boolean') {
+      return value ? t('common.on') : t('common.off');
     }
-    return t([`errors.${code}`, 'errors.UNKNOWN_TOOL_ERROR'], {...params, code});
+    return typeof value === 'number' ? formatNumber(value, 6) : value;
+  };
+
+  /** Returns `{label, oldText, newText}` for each changed setting and info field. */
+  const describeValueChanges = ({settingChanges, infoChanges}) => {
+    const describeChange = (label, {oldValue, newValue}) => ({
+      label,
+      oldText: formatSettingValue(oldValue),
+      newText: formatSettingValue(newValue),
+    });
+    return [
+      ...settingChanges.map(change => describeChange(formatOption('setting', change.key), change)),
+      ...infoChanges.map(change => describeChange(t(`toolInfo.${change.key}`), change)),
+    ];
   };
 
   return {
+    formatSettingValue,
+    describeValueChanges,
     formatOption,
     formatFieldPath,
     formatField,

@@ -3,6 +3,7 @@ import {UNIT_SYMBOLS, convertFromNm} from '../domain/units.js';
 
 export const MISSING_VALUE = '—';
 
+const KIB = 1024;
 const DURATION_UNITS = [
   {unit: 'days', unitSeconds: 86_400},
   {unit: 'hours', unitSeconds: 3600},
@@ -67,6 +68,10 @@ export const createValueFormatters = ({t, locale, units}) => {
     formatCount: count => countFormat.format(count),
     formatPercent: (percent, decimalCount = 0) =>
       t('common.percent', {value: formatFixed(percent, decimalCount)}),
+    formatFileSize: sizeBytes =>
+      sizeBytes < KIB * KIB
+        ? `${formatNumber(sizeBytes / KIB, 1)}\u00A0KiB`
+        : `${formatNumber(sizeBytes / KIB / KIB, 1)}\u00A0MiB`,
     formatFactor: calibrationFactor => formatFixed(calibrationFactor, 4),
     // A `time` is milliseconds or an ISO date-time. A date is YYYY-MM-DD, which parses as UTC.
     formatDateTime: createTimeFormatter({...dateOptions, ...timeOptions}),

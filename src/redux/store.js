@@ -5,6 +5,7 @@ import {createDocumentStore} from '../storage/documentStore.js';
 import {appSettingsReducer} from './slices/appSettingsSlice.js';
 import {connectionReducer} from './slices/connectionSlice.js';
 import {deviceReducer} from './slices/deviceSlice.js';
+import {libraryReducer} from './slices/librarySlice.js';
 import {liveResultsReducer} from './slices/liveResultsSlice.js';
 import {toolRecordsReducer} from './slices/toolRecordsSlice.js';
 
@@ -20,6 +21,7 @@ export const createAppStore = services => {
       appSettings: appSettingsReducer,
       connection: connectionReducer,
       device: deviceReducer,
+      library: libraryReducer,
       liveResults: liveResultsReducer,
       toolRecords: toolRecordsReducer,
     },

@@ -19,16 +19,12 @@ const PsetListScreen = ({navigation}) => {
   const {dialogs, openMenu, addAction} = useSlotActions({
     psets,
     activeSlot: info.activeSlot,
+    source: {toolModel: info.model, origin: 'tool'},
+    operation,
     onEdit: editSlot,
+    onActivate: slot => runThunk(activatePset(slot), t('psets.activated', {slot})),
+    onLoad: slot => navigation.navigate('LoadPset', {slot}),
     onClear: slot => runThunk(clearPset(slot), t('psets.cleared', {slot})),
-    getMenuActions: (slot, pset) => [
-      pset &&
-        slot !== info.activeSlot && {
-          label: t('psets.activate'),
-          icon: 'play-circle-outline',
-          onPress: () => runThunk(activatePset(slot), t('psets.activated', {slot})),
-        },
-    ],
   });
 
   return (

@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../components/AppText.js';
 import EmptyState from '../components/EmptyState.js';
 import ItemList from '../components/ItemList.js';
+import NavigationTile from '../components/NavigationTile.js';
 import NearbyToolRow from '../components/NearbyToolRow.js';
 import ScanNotice from '../components/ScanNotice.js';
 import Screen from '../components/Screen.js';
+import WrapRow from '../components/WrapRow.js';
 import {useToolScan} from '../hooks/useToolScan.js';
 
 const ToolScanScreen = ({navigation}) => {
@@ -31,6 +33,13 @@ const ToolScanScreen = ({navigation}) => {
         header={
           <>
             <ScanNotice status={status} />
+            <WrapRow minItemWidth={130}>
+              <NavigationTile
+                icon="bookshelf"
+                label={t('screens.Library')}
+                onPress={() => navigation.navigate('Library')}
+              />
+            </WrapRow>
             <AppText variant="titleMedium" role="heading">
               {t('scan.nearbyTools')}
             </AppText>

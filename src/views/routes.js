@@ -1,7 +1,15 @@
+import BackupRestoreScreen from './BackupRestoreScreen.js';
 import DashboardScreen from './dashboard/DashboardScreen.js';
+import ConfigurationLoadPsetScreen from './library/ConfigurationLoadPsetScreen.js';
+import ConfigurationPsetScreen from './library/ConfigurationPsetScreen.js';
+import ConfigurationScreen from './library/ConfigurationScreen.js';
+import LibraryPsetScreen from './library/LibraryPsetScreen.js';
+import LibraryScreen from './library/LibraryScreen.js';
 import LiveResultsScreen from './liveResults/LiveResultsScreen.js';
+import LoadPsetScreen from './LoadPsetScreen.js';
 import PsetEditorScreen from './PsetEditorScreen.js';
 import PsetListScreen from './PsetListScreen.js';
+import RestoreReviewScreen from './restoreReview/RestoreReviewScreen.js';
 import SettingsScreen from './SettingsScreen.js';
 import ToolScanScreen from './ToolScanScreen.js';
 
@@ -10,11 +18,19 @@ export const GENERAL_ROUTES = {
   ToolScan: ToolScanScreen,
   Dashboard: DashboardScreen,
   Settings: SettingsScreen,
+  Library: LibraryScreen,
+  LibraryPset: LibraryPsetScreen,
+  Configuration: ConfigurationScreen,
+  ConfigurationPset: ConfigurationPsetScreen,
+  ConfigurationLoadPset: ConfigurationLoadPsetScreen,
 };
 
 /** Screens above the Dashboard, which need the state of its tool. */
 export const TOOL_ROUTES = {
   PsetList: PsetListScreen,
   PsetEditor: PsetEditorScreen,
+  LoadPset: LoadPsetScreen,
   LiveResults: LiveResultsScreen,
+  BackupRestore: BackupRestoreScreen,
+  RestoreReview: RestoreReviewScreen,
 };

@@ -107,3 +107,17 @@ export const returnToRange = tool =>
   runAndAdvance(() => {
     tool.isInRange = true;
   }, 3000);
+
+/** Presses `buttonName`, and answers the file picker with `content`. */
+export const importFile = (services, content, {buttonName = 'Import', name = 'file'} = {}) => {
+  services.filePicker.chooseFile = async () => ({name, content});
+  return pressButton(buttonName);
+};
+
+/** Confirms the write that the review screen shows. */
+export const confirmWrite = async (serial = SERIAL) => {
+  await pressButton(`Write to ${serial}`);
+  await typeConfirmation(serial);
+  await pressButton('Write');
+  await advanceTime(1000);
+};

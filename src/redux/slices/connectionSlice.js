@@ -13,7 +13,7 @@ const closedState = {
 
 const slice = createSlice({
   name: 'connection',
-  initialState: {...closedState, isWriting: false},
+  initialState: {...closedState, isWriting: false, restoreProgress: null},
   reducers: {
     sessionOpened: (state, {payload}) => ({
       ...state,
@@ -31,6 +31,10 @@ const slice = createSlice({
     },
     writingChanged: (state, {payload}) => {
       state.isWriting = payload;
+      state.restoreProgress = null;
+    },
+    restoreProgressed: (state, {payload}) => {
+      state.restoreProgress = payload;
     },
   },
 });
@@ -42,6 +46,7 @@ export const {
   toolStateRead,
   toolStatusReceived,
   writingChanged,
+  restoreProgressed,
 } = slice.actions;
 export const connectionReducer = slice.reducer;
 
@@ -50,6 +55,7 @@ export const selectConnectionStatus = state => state.connection.status;
 export const selectConnectionError = state => state.connection.error;
 export const selectIsConnected = state => state.connection.status === 'connected';
 export const selectIsWriting = state => state.connection.isWriting;
+export const selectRestoreProgress = state => state.connection.restoreProgress;
 export const selectCanWrite = state => selectIsConnected(state) && !selectIsWriting(state);
 export const selectToolInfo = state => state.connection.info;
 export const selectToolPsets = state => state.connection.psets;

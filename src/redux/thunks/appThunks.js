@@ -1,13 +1,15 @@
+import {loadLibrary, loadToolModels} from './libraryThunks.js';
 import {loadToolRecords} from './toolRecordThunks.js';
 import {startToolScanner} from '../../protocol/toolScanner.js';
 import {readAppSettings, writeAppSettings} from '../../storage/appSettingsStorage.js';
+import {deleteExports} from '../../storage/fileExchange.js';
 import {appSettingsChanged, selectAppSettings} from '../slices/appSettingsSlice.js';
 import {deviceChanged, selectDevice} from '../slices/deviceSlice.js';
 
 /** The first screen waits for the app settings only. */
 export const startApp =
   () =>
-  async (dispatch, getState, {device, permissions, keyValueStore}) => {
+  async (dispatch, getState, {device, permissions, keyValueStore, fileSystem}) => {
     dispatch(
       deviceChanged({
         appVersion: device.getAppVersion(),
@@ -16,8 +18,13 @@ export const startApp =
       }),
     );
     dispatch(appSettingsChanged(await readAppSettings(keyValueStore)));
-    // Screens that depend on one of these run it again and show its error.
-    await Promise.allSettled([dispatch(loadToolRecords())]);
+    // The screens that list records or library items report a failure to read them.
+    await Promise.allSettled([
+      dispatch(loadToolRecords()),
+      dispatch(loadToolModels()),
+      dispatch(loadLibrary()),
+      deleteExports(fileSystem),
+    ]);
   };
 
 export const changeAppSettings =

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
+import {learnToolModel} from './libraryThunks.js';
 import {AppError} from '../../domain/appError.js';
 import {getIsoDateTime} from '../../domain/dates.js';
 import {createHistoryEntries, createWriteIntent} from '../../domain/history.js';
@@ -44,7 +45,7 @@ export const recordWriteIntent = (serial, intent) =>
 /** Makes `toolState` the last known state, and adds its differences to the history. */
 export const recordToolState =
   (toolState, {isWriteComplete = false} = {}) =>
-  (dispatch, getState, {documentStore}) => {
+  async (dispatch, getState, {documentStore}) => {
     const {serial} = toolState.info;
     const recordedAt = getIsoDateTime();
 
@@ -63,5 +64,6 @@ export const recordToolState =
       };
     };
 
-    return dispatch(saveOptionalRecord(saveToolRecord(serial, getNewRecord)));
+    await dispatch(saveOptionalRecord(saveToolRecord(serial, getNewRecord)));
+    await dispatch(saveOptionalRecord(learnToolModel(toolState.info)));
   };

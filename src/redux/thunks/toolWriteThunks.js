@@ -33,6 +33,12 @@ export const runExclusiveWrite = runWrite => async (dispatch, getState) => {
   }
 };
 
+/** Like refreshToolState, but rejects during a write, when the tool's state is transient. */
+export const readConnectedTool =
+  () =>
+  (dispatch, getState, {toolSession}) =>
+    dispatch(runExclusiveWrite(() => dispatch(refreshToolState(toolSession.getClient()))));
+
 /**
  * Runs `runWrite(client, serial)` on the connected tool. A failure leaves the tool's state unknown,
  * so it is read again: at once if the tool answers, otherwise by the reconnect.

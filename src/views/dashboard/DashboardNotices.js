@@ -1,13 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import LockNotice from '../../components/LockNotice.js';
 import Notice from '../../components/Notice.js';
 import {selectHasRecordSaveFailed} from '../../redux/slices/toolRecordsSlice.js';
 
-const DashboardNotices = () => {
+const DashboardNotices = ({operation}) => {
   const {t} = useTranslation();
   const hasRecordSaveFailed = useSelector(selectHasRecordSaveFailed);
-  return hasRecordSaveFailed && <Notice message={t('dashboard.recordSaveFailed')} />;
+  return (
+    <>
+      <LockNotice operation={operation} />
+      {hasRecordSaveFailed && <Notice message={t('dashboard.recordSaveFailed')} />}
+    </>
+  );
 };
 
 export default DashboardNotices;

@@ -14,6 +14,7 @@ const MAX_COLUMN_COUNT = 4;
 const TILES = [
   {routeName: 'PsetList', icon: 'format-list-numbered'},
   {routeName: 'LiveResults', icon: 'pulse'},
+  {routeName: 'BackupRestore', icon: 'backup-restore'},
 ];
 
 const TileGrid = () => {

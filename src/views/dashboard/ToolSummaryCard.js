@@ -1,9 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
-import {SPACING} from '../../assets/theme.js';
 import AppText from '../../components/AppText.js';
+import BadgeRow from '../../components/BadgeRow.js';
 import SectionCard from '../../components/SectionCard.js';
 import StatusBadge from '../../components/StatusBadge.js';
 import {isBatteryLow} from '../../domain/toolInfo.js';
@@ -27,7 +27,7 @@ const ToolSummaryCard = () => {
         {activePset && <AppText>{formatPsetSummary(activePset)}</AppText>}
       </View>
       <Divider />
-      <View style={styles.badges}>
+      <BadgeRow>
         {isConnected ? (
           <StatusBadge tone="success" icon="bluetooth-connect" label={t('connection.connected')} />
         ) : (
@@ -43,13 +43,9 @@ const ToolSummaryCard = () => {
           icon="chip"
           label={`${t('toolInfo.firmwareVersion')} ${info.firmwareVersion}`}
         />
-      </View>
+      </BadgeRow>
     </SectionCard>
   );
 };
-
-const styles = StyleSheet.create({
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small},
-});
 
 export default ToolSummaryCard;

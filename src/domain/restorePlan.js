@@ -1,0 +1,89 @@
+/*
+ * A target is what a multi-slot write should leave on a tool: `slots` ({slot, pset}, where null
+ * clears) and `toolSettings`. Slots that it does not list stay as they are.
+ */
+import {diffPrograms} from './diff.js';
+import {SLOTS, SLOT_COUNT} from './pset.js';
+import {UNKNOWN_RATING, validatePset, validateRatedValues} from './psetValidation.js';
+
+const VALIDATORS = {full: validatePset, rating: validateRatedValues, none: () => []};
+
+export const listSlots = psets => SLOTS.map(slot => ({slot, pset: psets[slot - 1]}));
+
+/** A backup's empty slots are always cleared; a virtual configuration's only on request. */
+export const createRestoreTarget = (item, {type = 'restore', clearsEmptySlots = false} = {}) => {
+  const isVirtual = item.type === 'virtual';
+  return {
+    type,
+    sourceName: item.name,
+    toolModel: item.toolModel,
+    validation: isVirtual ? 'full' : 'rating',
+    slots: listSlots(item.psets).filter(
+      ({pset}) => pset !== null || !isVirtual || clearsEmptySlots,
+    ),
+    toolSettings: item.toolSettings,
+  };
+};
+
+export const createRollbackTarget = ({info, psets, toolSettings}) => ({
+  type: 'rollback',
+  sourceName: null,
+  toolModel: info.model,
+  validation: 'none',
+  slots: listSlots(psets),
+  toolSettings,
+  activeSlot: info.activeSlot,
+});
+
+export const createUndoTarget = ({slotChanges, settingChanges}, toolModel) => ({
+  type: 'undo',
+  sourceName: null,
+  toolModel,
+  validation: 'full',
+  slots: slotChanges.map(({slot, oldPset}) => ({slot, pset: oldPset})),
+  toolSettings: Object.fromEntries(settingChanges.map(({key, oldValue}) => [key, oldValue])),
+});
+
+/** Returns the first validation issue of each invalid slot, with its `slot`. */
+export const findTargetIssues = ({slots, validation}, rating) =>
+  slots
+    .filter(({pset}) => pset !== null)
+    .flatMap(({slot, pset}) =>
+      VALIDATORS[validation](pset, rating)
+        .slice(0, 1)
+        .map(issue => ({...issue, slot})),
+    );
+
+/**
+ * Compares `target` with `toolState`. `isRecovery` marks the finish or the rollback of an
+ * interrupted write, which keeps that write's snapshot.
+ */
+export const planRestore = (
+  toolState,
+  target,
+  {isRecovery = false, hasPendingWrite = false} = {},
+) => {
+  const psets = [...toolState.psets];
+  for (const {slot, pset} of target.slots) {
+    psets[slot - 1] = pset;
+  }
+  const isPartial = target.slots.length < SLOT_COUNT;
+  return {
+    toolState,
+    target,
+    isRecovery,
+    psets,
+    ...diffPrograms(toolState, {psets, toolSettings: target.toolSettings}),
+    skippedSettingKeys: Object.keys(target.toolSettings).filter(
+      key => !Object.hasOwn(toolState.toolSettings, key),
+    ),
+    issues: findTargetIssues(target, toolState.info),
+    // A backup is written verbatim even where it breaks the editor's rules.
+    warnings:
+      target.validation === 'rating'
+        ? findTargetIssues({...target, validation: 'full'}, UNKNOWN_RATING)
+        : [],
+    // A write ends by unlocking, which must not release slots that another write left half-done.
+    isBlockedByLock: toolState.info.locked && !isRecovery && (isPartial || hasPendingWrite),
+  };
+};

@@ -1,0 +1,108 @@
+import {addLibraryItem, readLibraryItem, saveSnapshot} from './libraryThunks.js';
+import {
+  changeToolRecord,
+  recordToolState,
+  recordWriteIntent,
+  saveOptionalRecord,
+} from './toolRecordThunks.js';
+import {readConnectedTool, refreshToolState, writeToTool} from './toolWriteThunks.js';
+import {AppError} from '../../domain/appError.js';
+import {diffPrograms, hasChanges} from '../../domain/diff.js';
+import {createBackupContent} from '../../domain/libraryItem.js';
+import {createRollbackTarget, createUndoTarget, planRestore} from '../../domain/restorePlan.js';
+import {writeRestorePlan} from '../../protocol/restoreWrite.js';
+import {writeLocked} from '../../protocol/verifiedWrites.js';
+import {readHistoryEntry} from '../../storage/historyStorage.js';
+import {restoreProgressed, toolStateRead} from '../slices/connectionSlice.js';
+import {selectPendingWrite} from '../slices/toolRecordsSlice.js';
+
+export const backUpTool = () => async dispatch =>
+  dispatch(addLibraryItem(createBackupContent(await dispatch(readConnectedTool()))));
+
+/**
+ * Reads the connected tool afresh. Resolves with the library `{item}`, or with the `{target}` that
+ * undoes `historyEntryId` or performs `recovery` (finish or rollback).
+ */
+export const prepareRestore =
+  ({itemId, historyEntryId, recovery}) =>
+  async (dispatch, getState, {documentStore}) => {
+    const {serial, model} = (await dispatch(readConnectedTool())).info;
+    if (itemId) {
+      return {item: await dispatch(readLibraryItem(itemId))};
+    }
+    if (historyEntryId) {
+      return {
+        target: createUndoTarget(
+          await readHistoryEntry(documentStore, serial, historyEntryId),
+          model,
+        ),
+      };
+    }
+    const {target, snapshot} = selectPendingWrite(getState(), serial);
+    return {target: recovery === 'finish' ? target : createRollbackTarget(snapshot)};
+  };
+
+const clearPendingWrite = serial =>
+  saveOptionalRecord(changeToolRecord(serial, {pendingWrite: null}));
+
+const assertPlanIsWritable = ({toolState, issues: [issue], isBlockedByLock}) => {
+  if (issue) {
+    throw new AppError('INVALID_PSET', `slot=${issue.slot} path=${issue.path} code=${issue.code}`);
+  }
+  if (isBlockedByLock) {
+    throw new AppError('TOOL_LOCKED', `serial=${toolState.info.serial} has locked=true`);
+  }
+};
+
+/**
+ * Writes `plan`, which must come from a read on the same `client`. The snapshot and the target are
+ * stored first, so that an interrupted write can be finished or rolled back after a restart.
+ */
+export const applyRestorePlan =
+  (client, plan, {onProgress, onWritten} = {}) =>
+  async dispatch => {
+    const {toolState, target, isRecovery} = plan;
+    const {serial} = toolState.info;
+    assertPlanIsWritable(plan);
+    if (!isRecovery) {
+      const {id: snapshotId} = await dispatch(saveSnapshot(toolState, target.type));
+      await dispatch(
+        changeToolRecord(serial, {pendingWrite: {target, snapshot: toolState, snapshotId}}),
+      );
+    }
+    await dispatch(recordWriteIntent(serial, target));
+    const newToolState = await writeRestorePlan(client, plan, onProgress);
+    onWritten?.(newToolState);
+    await dispatch(recordToolState(newToolState, {isWriteComplete: true}));
+    await dispatch(clearPendingWrite(serial));
+  };
+
+/** Writes `reviewedPlan` to the connected tool, unless the tool has changed since the review. */
+export const restoreTool = reviewedPlan => (dispatch, getState) =>
+  dispatch(
+    writeToTool(async (client, serial) => {
+      const {target, isRecovery} = reviewedPlan;
+      const onProgress = fraction => dispatch(restoreProgressed(fraction));
+      onProgress(0);
+      const toolState = await dispatch(refreshToolState(client));
+      if (
+        serial !== reviewedPlan.toolState.info.serial ||
+        hasChanges(diffPrograms(reviewedPlan.toolState, toolState))
+      ) {
+        throw new AppError('TOOL_CHANGED', `serial=${serial} differs from the reviewed state`);
+      }
+      const hasPendingWrite = selectPendingWrite(getState(), serial) !== null;
+      const plan = planRestore(toolState, target, {isRecovery, hasPendingWrite});
+      const onWritten = newToolState => dispatch(toolStateRead(newToolState));
+      await dispatch(applyRestorePlan(client, plan, {onProgress, onWritten}));
+    }),
+  );
+
+/** Unlocks the connected tool as it is, and abandons its interrupted write. */
+export const unlockTool = () => dispatch =>
+  dispatch(
+    writeToTool(async (client, serial) => {
+      dispatch(toolStateRead({info: await writeLocked(client, false)}));
+      await dispatch(clearPendingWrite(serial));
+    }),
+  );

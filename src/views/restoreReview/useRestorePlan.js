@@ -1,0 +1,40 @@
+import {useCallback, useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {createRestoreTarget, planRestore} from '../../domain/restorePlan.js';
+import {useThunkData} from '../../hooks/useThunkData.js';
+import {selectToolState} from '../../redux/slices/connectionSlice.js';
+import {selectPendingWrite} from '../../redux/slices/toolRecordsSlice.js';
+import {prepareRestore} from '../../redux/thunks/restoreThunks.js';
+
+/** Plans the write that the route's `params` name. The plan follows the tool's state. */
+export const useRestorePlan = ({itemId, historyEntryId, recovery}) => {
+  const toolState = useSelector(selectToolState);
+  const hasPendingWrite = useSelector(
+    state => selectPendingWrite(state, toolState.info.serial) !== null,
+  );
+  const [clearsEmptySlots, setClearsEmptySlots] = useState(false);
+  const query = useThunkData(
+    useCallback(
+      () => prepareRestore({itemId, historyEntryId, recovery}),
+      [itemId, historyEntryId, recovery],
+    ),
+  );
+  const source = query.data;
+
+  const plan = useMemo(() => {
+    if (!source) {
+      return null;
+    }
+    const target = source.target ?? createRestoreTarget(source.item, {clearsEmptySlots});
+    return planRestore(toolState, target, {isRecovery: recovery !== undefined, hasPendingWrite});
+  }, [source, toolState, clearsEmptySlots, recovery, hasPendingWrite]);
+
+  return {
+    query,
+    plan,
+    isVirtual: source?.item?.type === 'virtual',
+    clearsEmptySlots,
+    setClearsEmptySlots,
+  };
+};
