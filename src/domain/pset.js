@@ -48,6 +48,8 @@ export const getMonitoredQuantity = stepType => (stepType === 'torque' ? 'angle'
 
 export const getFinalStep = pset => pset.steps[pset.steps.length - 1];
 
+export const listSlots = psets => SLOTS.map(slot => ({slot, pset: psets[slot - 1]}));
+
 export const countPsets = psets => psets.filter(pset => pset !== null).length;
 
 export const replaceSlot = (psets, slot, newPset) =>

@@ -3,12 +3,10 @@
  * clears) and `toolSettings`. Slots that it does not list stay as they are.
  */
 import {diffPrograms} from './diff.js';
-import {SLOTS, SLOT_COUNT} from './pset.js';
+import {SLOT_COUNT, listSlots} from './pset.js';
 import {UNKNOWN_RATING, validatePset, validateRatedValues} from './psetValidation.js';
 
 const VALIDATORS = {full: validatePset, rating: validateRatedValues, none: () => []};
-
-export const listSlots = psets => SLOTS.map(slot => ({slot, pset: psets[slot - 1]}));
 
 /** A backup's empty slots are always cleared; a virtual configuration's only on request. */
 export const createRestoreTarget = (item, {type = 'restore', clearsEmptySlots = false} = {}) => {

@@ -21,6 +21,7 @@ export const useOperation = () => {
   const isMountedRef = useRef(false);
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
+  const [finishedCount, setFinishedCount] = useState(0);
   const [error, setError] = useState(null);
 
   useEffect(() => {
@@ -48,6 +49,7 @@ export const useOperation = () => {
     }
     isRunningRef.current = false;
     setIsPending(false);
+    setFinishedCount(count => count + 1);
   }, []);
 
   const runThunk = (thunk, successMessage) =>
@@ -62,6 +64,7 @@ export const useOperation = () => {
     runOperation,
     runThunk,
     isPending,
+    finishedCount,
     error,
     showError: shownError => setError(convertToScreenError(shownError)),
     clearError: () => setError(null),

@@ -10,11 +10,26 @@ export const createTextFormatters = (
   t,
   {units, formatFileSize, formatFixed, formatNumber, formatQuantity, getUnitSuffix},
 ) => {
-  /** Translates a value of the enum `group`. A value that only the tool knows is shown as sent. */
-  const formatOption = (group, value) => {
-    const labels = t(`options.${group}`, {returnObjects: true});
-    return Object.hasOwn(labels, value) ? labels[value] : value;
+  // Translated once, because an export looks up several labels for each of its rows.
+  const optionLabels = t('options', {returnObjects: true});
+  const catalogueEntries = new Map();
+
+  /** Returns the `{description, remedy}` of an error event's `code`. */
+  const describeErrorCode = code => {
+    if (!catalogueEntries.has(code)) {
+      const translateField = (field, defaultValue) =>
+        t(`${code}.${field}`, {ns: 'errorCatalogue', defaultValue});
+      catalogueEntries.set(code, {
+        description: translateField('description', t('errorEvents.unknownDescription')),
+        remedy: translateField('remedy', t('errorEvents.unknownRemedy')),
+      });
+    }
+    return catalogueEntries.get(code);
   };
+
+  /** Translates a value of the enum `group`. A value that only the tool knows is shown as sent. */
+  const formatOption = (group, value) =>
+    Object.hasOwn(optionLabels[group], value) ? optionLabels[group][value] : value;
 
   const formatFieldPath = path => {
     const [, stepIndex, key] = path.match(/^(?:steps\.(\d+)\.)?(.+)$/);
@@ -129,6 +144,7 @@ export const createTextFormatters = (
   return {
     formatSettingValue,
     describeValueChanges,
+    describeErrorCode,
     formatOption,
     formatFieldPath,
     formatField,

@@ -1,5 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
+import {BYTE_ORDER_MARK, formatCsvRows} from '../domain/csv.js';
+import {formatIsoDate} from '../domain/dates.js';
 import {assertFileSize} from '../domain/importChecks.js';
 import {removeAccents} from '../domain/text.js';
 
@@ -28,6 +30,20 @@ export const exportFile = async (
   await writeContent(text => fileSystem.appendText(path, text));
   await shareSheet.shareFile({path, mimeType: MIME_TYPES[extension]});
 };
+
+/**
+ * Shares a CSV file whose items `writeItems(appendItems)` supplies page by page. `table` is
+ * `{nameParts, decimalMark, header, getRows(item)}`.
+ */
+export const exportCsv = (services, {nameParts, decimalMark, header, getRows}, writeItems) =>
+  exportFile(services, {
+    nameParts: [...nameParts, formatIsoDate(Date.now())],
+    extension: 'csv',
+    writeContent: async appendText => {
+      await appendText(BYTE_ORDER_MARK + formatCsvRows([header], decimalMark));
+      await writeItems(items => appendText(formatCsvRows(items.flatMap(getRows), decimalMark)));
+    },
+  });
 
 /** Call at start: the receiving app can still be reading a file when the share sheet closes. */
 export const deleteExports = fileSystem => fileSystem.deletePath(getExportDirectory(fileSystem));

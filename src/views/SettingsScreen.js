@@ -11,7 +11,7 @@ import ValueRow from '../components/ValueRow.js';
 import {LANGUAGES} from '../domain/appSettings.js';
 import {TORQUE_UNITS, UNIT_SYMBOLS} from '../domain/units.js';
 import {useOperation} from '../hooks/useOperation.js';
-import {LANGUAGE_NAMES} from '../i18n/createI18n.js';
+import {ERROR_CATALOGUE_VERSION, LANGUAGE_NAMES} from '../i18n/createI18n.js';
 import {selectAppSettings} from '../redux/slices/appSettingsSlice.js';
 import {selectDevice} from '../redux/slices/deviceSlice.js';
 import {changeAppSettings} from '../redux/thunks/appThunks.js';
@@ -52,6 +52,7 @@ const SettingsScreen = () => {
           <>
             <SectionCard title={t('settings.about')}>
               <ValueRow label={t('settings.appVersion')} value={appVersion} />
+              <ValueRow label={t('settings.catalogueVersion')} value={ERROR_CATALOGUE_VERSION} />
               <AppText tone="secondary">{t('settings.privacy')}</AppText>
             </SectionCard>
           </>

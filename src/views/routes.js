@@ -1,5 +1,6 @@
 import BackupRestoreScreen from './BackupRestoreScreen.js';
 import DashboardScreen from './dashboard/DashboardScreen.js';
+import ErrorsScreen from './ErrorsScreen.js';
 import ConfigurationLoadPsetScreen from './library/ConfigurationLoadPsetScreen.js';
 import ConfigurationPsetScreen from './library/ConfigurationPsetScreen.js';
 import ConfigurationScreen from './library/ConfigurationScreen.js';
@@ -7,10 +8,13 @@ import LibraryPsetScreen from './library/LibraryPsetScreen.js';
 import LibraryScreen from './library/LibraryScreen.js';
 import LiveResultsScreen from './liveResults/LiveResultsScreen.js';
 import LoadPsetScreen from './LoadPsetScreen.js';
+import LogsScreen from './LogsScreen.js';
 import PsetEditorScreen from './PsetEditorScreen.js';
 import PsetListScreen from './PsetListScreen.js';
 import RestoreReviewScreen from './restoreReview/RestoreReviewScreen.js';
 import SettingsScreen from './SettingsScreen.js';
+import PsetStatisticsScreen from './statistics/PsetStatisticsScreen.js';
+import StatisticsScreen from './statistics/StatisticsScreen.js';
 import ToolScanScreen from './ToolScanScreen.js';
 
 /** Screens by route name. The first is the home screen. */
@@ -23,6 +27,7 @@ export const GENERAL_ROUTES = {
   Configuration: ConfigurationScreen,
   ConfigurationPset: ConfigurationPsetScreen,
   ConfigurationLoadPset: ConfigurationLoadPsetScreen,
+  Logs: LogsScreen,
 };
 
 /** Screens above the Dashboard, which need the state of its tool. */
@@ -31,6 +36,9 @@ export const TOOL_ROUTES = {
   PsetEditor: PsetEditorScreen,
   LoadPset: LoadPsetScreen,
   LiveResults: LiveResultsScreen,
+  Errors: ErrorsScreen,
+  Statistics: StatisticsScreen,
+  PsetStatistics: PsetStatisticsScreen,
   BackupRestore: BackupRestoreScreen,
   RestoreReview: RestoreReviewScreen,
 };

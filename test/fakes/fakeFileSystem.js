@@ -13,6 +13,12 @@ const assertCondition = (condition, message) => {
   }
 };
 
+const encodeText = text => {
+  // Throws on a lone surrogate, as the real library's encoder does.
+  encodeURIComponent(text);
+  return Buffer.from(text);
+};
+
 /**
  * Creates an in-memory fileSystem service with the stricter behaviour of Android and iOS.
  * Tests set `shouldFail(operationName, path)`; a failed writeText leaves a truncated file.
@@ -74,8 +80,8 @@ export const createFakeFileSystem = ({onChange} = {}) => {
 
   const writeOperations = {
     createDirectory: addDirectory,
-    writeText: (path, text) => setBytes(path, Buffer.from(text)),
-    appendText: (path, text) => setBytes(path, Buffer.concat([getBytes(path), Buffer.from(text)])),
+    writeText: (path, text) => setBytes(path, encodeText(text)),
+    appendText: (path, text) => setBytes(path, Buffer.concat([getBytes(path), encodeText(text)])),
     moveFile: (path, destinationPath) => {
       assertCondition(!files.has(destinationPath), 'destination exists');
       setBytes(destinationPath, getBytes(path));

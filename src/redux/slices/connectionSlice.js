@@ -58,6 +58,7 @@ export const selectIsWriting = state => state.connection.isWriting;
 export const selectRestoreProgress = state => state.connection.restoreProgress;
 export const selectCanWrite = state => selectIsConnected(state) && !selectIsWriting(state);
 export const selectToolInfo = state => state.connection.info;
+export const selectIsSessionTool = (state, serial) => selectToolInfo(state)?.serial === serial;
 export const selectToolPsets = state => state.connection.psets;
 
 export const selectToolState = createSelector(

@@ -11,7 +11,11 @@ import {
   sessionOpened,
   toolStatusReceived,
 } from '../slices/connectionSlice.js';
-import {resultsReceived, syncStatusChanged} from '../slices/liveResultsSlice.js';
+import {
+  errorEventReceived,
+  resultsReceived,
+  syncStatusChanged,
+} from '../slices/liveResultsSlice.js';
 
 /** Adds `occurredAtMs` on the phone's clock, so that an age is right when the tool's clock is not. */
 const storeResults =
@@ -40,6 +44,7 @@ export const openToolSession =
 
     const prepareClient = async client => {
       client.addStatusListener(status => dispatch(toolStatusReceived(status)));
+      client.addErrorEventListener(errorEvent => dispatch(errorEventReceived(errorEvent)));
       await dispatch(refreshToolState(client));
       const syncResults = resultFeed.attachClient(client);
       // Both platforms can suspend timers and notifications while the app is in the background.

@@ -14,6 +14,9 @@ const MAX_COLUMN_COUNT = 4;
 const TILES = [
   {routeName: 'PsetList', icon: 'format-list-numbered'},
   {routeName: 'LiveResults', icon: 'pulse'},
+  {routeName: 'Logs', icon: 'file-document-outline'},
+  {routeName: 'Errors', icon: 'alert-outline'},
+  {routeName: 'Statistics', icon: 'chart-bar'},
   {routeName: 'BackupRestore', icon: 'backup-restore'},
 ];
 
