@@ -16,6 +16,7 @@ import {selectAppSettings} from './src/redux/slices/appSettingsSlice.js';
 import {selectToolInfo} from './src/redux/slices/connectionSlice.js';
 import {createAppStore} from './src/redux/store.js';
 import {startApp} from './src/redux/thunks/appThunks.js';
+import {cancelJob} from './src/redux/thunks/toolWriteThunks.js';
 import {GENERAL_ROUTES, TOOL_ROUTES} from './src/views/routes.js';
 
 const Stack = createStackNavigator();
@@ -37,6 +38,8 @@ const AppContent = ({theme}) => {
 
   useEffect(() => {
     dispatch(startApp());
+    // Android keeps JavaScript running when it recreates the activity.
+    return () => dispatch(cancelJob());
   }, [dispatch]);
 
   return (

@@ -79,7 +79,7 @@ module.exports = [
   {ignores: ['android/', 'ios/', 'build/', 'coverage/']},
   ...reactNativeConfig,
   {
-    languageOptions: {globals: {TextEncoder: 'readonly'}},
+    languageOptions: {globals: {atob: 'readonly', TextEncoder: 'readonly'}},
     plugins: {import: importPlugin},
     settings: {'import/ignore': ['node_modules', '\\.json$']},
     rules: {

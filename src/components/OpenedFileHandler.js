@@ -20,9 +20,13 @@ const OpenedFileHandler = () => {
   useEffect(() => {
     const importFile = async source => {
       try {
-        const {item} = await dispatch(importOpenedFile(source));
-        showSuccessToast(t('library.imported', {name: item.name}));
-        navigation.navigate('Library');
+        const {isFirmware, item} = await dispatch(importOpenedFile(source));
+        if (isFirmware) {
+          showSuccessToast(t('firmware.loaded'));
+        } else {
+          showSuccessToast(t('library.imported', {name: item.name}));
+          navigation.navigate('Library');
+        }
       } catch (importError) {
         setError(convertToScreenError(importError));
       }

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Searchbar, useTheme} from 'react-native-paper';
 
 import AppIconButton from './AppIconButton.js';
@@ -21,9 +22,13 @@ const SearchField = ({label, query, onChange}) => {
       value={query}
       onChangeText={onChange}
       right={renderClearButton}
-      style={{borderRadius: CARD_RADIUS, backgroundColor: colors.surface}}
+      style={[styles.field, {backgroundColor: colors.surface, borderColor: colors.outline}]}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  field: {borderRadius: CARD_RADIUS, borderWidth: 1},
+});
 
 export default SearchField;

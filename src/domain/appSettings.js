@@ -3,20 +3,17 @@ import {z} from 'zod';
 import {TORQUE_UNITS} from './units.js';
 
 export const LANGUAGES = ['en', 'de'];
-export const CALIBRATION_INTERVAL_LIMITS = {
-  calibrationIntervalMonths: {min: 1, max: 120},
-  calibrationIntervalCycles: {min: 1000, max: 10_000_000},
+export const CALIBRATION_INTERVAL_SCHEMAS = {
+  calibrationIntervalMonths: z.int().min(1).max(120),
+  calibrationIntervalCycles: z.int().min(1000).max(10_000_000),
 };
-
-const createIntervalSchema = key =>
-  z.int().min(CALIBRATION_INTERVAL_LIMITS[key].min).max(CALIBRATION_INTERVAL_LIMITS[key].max);
 
 /** A missing or invalid setting takes its default. A `language` of null follows the device. */
 export const appSettingsSchema = z.object({
   language: z.enum(LANGUAGES).nullable().catch(null),
   units: z.enum(TORQUE_UNITS).catch('Nm'),
-  calibrationIntervalMonths: createIntervalSchema('calibrationIntervalMonths').catch(12),
-  calibrationIntervalCycles: createIntervalSchema('calibrationIntervalCycles').catch(250_000),
+  calibrationIntervalMonths: CALIBRATION_INTERVAL_SCHEMAS.calibrationIntervalMonths.catch(12),
+  calibrationIntervalCycles: CALIBRATION_INTERVAL_SCHEMAS.calibrationIntervalCycles.catch(250_000),
 });
 
 const getLanguageCode = languageTag => languageTag.split('-')[0];

@@ -1,10 +1,7 @@
+import {areFactorsEqual} from './calibration.js';
 import {arePsetsEqual, diffPrograms} from './diff.js';
 
 const TRACKED_INFO_KEYS = ['calibrationFactor', 'firmwareVersion', 'softwareVersion'];
-// A tool may store the factor as a 32-bit float.
-const FACTOR_TOLERANCE = 5e-7;
-
-export const areFactorsEqual = (first, second) => Math.abs(first - second) < FACTOR_TOLERANCE;
 
 /**
  * Describes a write before it is sent: its history `type`, and the `slots` ({slot, pset}),

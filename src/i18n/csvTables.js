@@ -1,4 +1,5 @@
 /* Each function returns the translated columns of one CSV export; see docs/file-formats.md. */
+import {computeRatio} from '../domain/calibration.js';
 import {formatIsoTimeWithOffset} from '../domain/dates.js';
 import {roundToDecimals} from '../domain/decimal.js';
 import {convertFromNm} from '../domain/units.js';
@@ -6,6 +7,8 @@ import {convertFromNm} from '../domain/units.js';
 // 4 decimals keep the 0.001 Nm resolution in every unit.
 const convertTorque = (torqueNm, units) =>
   torqueNm === null ? null : roundToDecimals(convertFromNm(torqueNm, units), 4);
+
+const convertIsoTime = time => time && formatIsoTimeWithOffset(Date.parse(time));
 
 const createResultsTable = ({t, units, formatOption, getUnitSymbol}) => ({
   header: [
@@ -56,3 +59,39 @@ export const createLogTable = (formatters, {toolSerial, kind}) => {
     getRows: logRow => [[toolSerial, ...convertRow(logRow)]],
   };
 };
+
+export const createCalibrationTable = ({t, units, decimalMark, getUnitSymbol}, serial) => ({
+  nameParts: [serial, 'calibration'],
+  decimalMark,
+  header: [
+    t('toolInfo.serial'),
+    t('toolInfo.model'),
+    t('csv.time'),
+    t('csv.status'),
+    t('calibration.transducerSerial'),
+    t('csv.slot'),
+    t('fields.name'),
+    t('csv.seq'),
+    `${t('calibration.sources.tool')} (${getUnitSymbol('torque')})`,
+    `${t('calibration.sources.reference')} (${getUnitSymbol('torque')})`,
+    t('calibration.ratio'),
+    t('calibration.oldFactor'),
+    t('calibration.newFactor'),
+  ],
+  getRows: run =>
+    run.readings.map((reading, index) => [
+      serial,
+      run.toolModel,
+      convertIsoTime(run.date),
+      t(`calibration.states.${run.state}`),
+      run.transducerSerial,
+      run.slot,
+      run.pset.name,
+      index + 1,
+      convertTorque(reading.tool, units),
+      convertTorque(reading.reference, units),
+      computeRatio(reading) && roundToDecimals(computeRatio(reading), 6),
+      run.oldFactor,
+      run.newFactor,
+    ]),
+});

@@ -5,6 +5,7 @@ import {createDocumentStore} from '../storage/documentStore.js';
 import {appSettingsReducer} from './slices/appSettingsSlice.js';
 import {connectionReducer} from './slices/connectionSlice.js';
 import {deviceReducer} from './slices/deviceSlice.js';
+import {firmwareJobReducer} from './slices/firmwareSlice.js';
 import {libraryReducer} from './slices/librarySlice.js';
 import {liveResultsReducer} from './slices/liveResultsSlice.js';
 import {toolRecordsReducer} from './slices/toolRecordsSlice.js';
@@ -15,12 +16,15 @@ export const createAppStore = services => {
     ...services,
     toolSession: createToolSession(services.toolLink),
     documentStore: createDocumentStore(services.fileSystem),
+    // What a long job needs and Redux must not hold.
+    jobContext: {controller: null, firmwareBytes: null},
   };
   return configureStore({
     reducer: {
       appSettings: appSettingsReducer,
       connection: connectionReducer,
       device: deviceReducer,
+      firmwareJob: firmwareJobReducer,
       library: libraryReducer,
       liveResults: liveResultsReducer,
       toolRecords: toolRecordsReducer,

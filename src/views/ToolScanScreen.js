@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../components/AppText.js';
 import EmptyState from '../components/EmptyState.js';
 import ItemList from '../components/ItemList.js';
+import LoadedFirmwareNotice from '../components/LoadedFirmwareNotice.js';
 import NavigationTile from '../components/NavigationTile.js';
 import NearbyToolRow from '../components/NearbyToolRow.js';
 import ScanNotice from '../components/ScanNotice.js';
@@ -33,6 +34,7 @@ const ToolScanScreen = ({navigation}) => {
         header={
           <>
             <ScanNotice status={status} />
+            <LoadedFirmwareNotice />
             <WrapRow minItemWidth={130}>
               <NavigationTile
                 icon="bookshelf"

@@ -1,6 +1,9 @@
 import BackupRestoreScreen from './BackupRestoreScreen.js';
+import CalibrationScreen from './calibration/CalibrationScreen.js';
 import DashboardScreen from './dashboard/DashboardScreen.js';
 import ErrorsScreen from './ErrorsScreen.js';
+import FactoryResetScreen from './FactoryResetScreen.js';
+import FirmwareScreen from './FirmwareScreen.js';
 import ConfigurationLoadPsetScreen from './library/ConfigurationLoadPsetScreen.js';
 import ConfigurationPsetScreen from './library/ConfigurationPsetScreen.js';
 import ConfigurationScreen from './library/ConfigurationScreen.js';
@@ -12,10 +15,12 @@ import LogsScreen from './LogsScreen.js';
 import PsetEditorScreen from './PsetEditorScreen.js';
 import PsetListScreen from './PsetListScreen.js';
 import RestoreReviewScreen from './restoreReview/RestoreReviewScreen.js';
-import SettingsScreen from './SettingsScreen.js';
+import SettingsScreen from './settings/SettingsScreen.js';
 import PsetStatisticsScreen from './statistics/PsetStatisticsScreen.js';
 import StatisticsScreen from './statistics/StatisticsScreen.js';
+import ToolInfoScreen from './ToolInfoScreen.js';
 import ToolScanScreen from './ToolScanScreen.js';
+import WifiScreen from './wifi/WifiScreen.js';
 
 /** Screens by route name. The first is the home screen. */
 export const GENERAL_ROUTES = {
@@ -28,6 +33,7 @@ export const GENERAL_ROUTES = {
   ConfigurationPset: ConfigurationPsetScreen,
   ConfigurationLoadPset: ConfigurationLoadPsetScreen,
   Logs: LogsScreen,
+  Calibration: CalibrationScreen,
 };
 
 /** Screens above the Dashboard, which need the state of its tool. */
@@ -41,4 +47,8 @@ export const TOOL_ROUTES = {
   PsetStatistics: PsetStatisticsScreen,
   BackupRestore: BackupRestoreScreen,
   RestoreReview: RestoreReviewScreen,
+  Firmware: FirmwareScreen,
+  Wifi: WifiScreen,
+  ToolInfo: ToolInfoScreen,
+  FactoryReset: FactoryResetScreen,
 };

@@ -1,4 +1,7 @@
+import {Buffer} from 'buffer';
+
 import {createPset} from './psetFixtures.js';
+import {computeCrc32} from '../../src/domain/checksum.js';
 
 export const createPsetFile = ({pset = createPset(), ...fields} = {}) =>
   JSON.stringify(
@@ -31,3 +34,21 @@ export const createConfigurationFile = ({
       ...fields,
     },
   });
+
+/** Returns the bytes of a .toolfw file. `headerFields` replace those of a valid header. */
+export const createFirmwareFile = ({
+  image = Buffer.alloc(60_000, 'sample image'),
+  ...headerFields
+} = {}) => {
+  const header = {
+    format: 'snugpoint.firmware',
+    formatVersion: 1,
+    kind: 'firmware',
+    version: '2.5.0',
+    targetModel: 'CT-40A',
+    sizeBytes: image.length,
+    crc32: computeCrc32(image),
+    ...headerFields,
+  };
+  return Buffer.concat([Buffer.from(`${JSON.stringify(header)}\n`), image]);
+};

@@ -7,8 +7,11 @@ import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import WrapRow from '../WrapRow.js';
 
-/** A dialog with a Cancel button. `action` holds the props of its second AppButton. */
-const DialogFrame = ({title, action, dismissLabel, onDismiss, children}) => {
+/**
+ * A dialog with a Cancel button. `action` holds the props of its second AppButton. A virtualized
+ * `list` fills the height beneath `children`.
+ */
+const DialogFrame = ({title, action, list, dismissLabel, onDismiss, children}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
 
@@ -24,16 +27,18 @@ const DialogFrame = ({title, action, dismissLabel, onDismiss, children}) => {
           <View
             role="dialog"
             testID="dialog"
-            style={[styles.dialog, {backgroundColor: colors.surface}]}>
+            style={[styles.dialog, list && styles.fill, {backgroundColor: colors.surface}]}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               persistentScrollbar
+              style={styles.scrollArea}
               contentContainerStyle={styles.content}>
               <AppText variant="titleLarge" role="heading">
                 {title}
               </AppText>
               {children}
             </ScrollView>
+            {list}
             <View style={[styles.buttons, {borderColor: colors.outlineVariant}]}>
               <WrapRow>
                 <AppButton
@@ -57,6 +62,7 @@ const styles = StyleSheet.create({
   // On iOS, Paper's Surface is two nested views, and only `height` bounds both.
   surface: {height: '100%', width: '100%', alignItems: 'center', shadowColor: 'transparent'},
   dialog: {flexShrink: 1, width: '100%', maxWidth: 520, borderRadius: CARD_RADIUS},
+  scrollArea: {flexGrow: 0},
   content: {padding: SPACING.large, gap: SPACING.large},
   buttons: {paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium, borderTopWidth: 1},
 });

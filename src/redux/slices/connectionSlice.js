@@ -2,6 +2,7 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 const closedState = {
   sessionId: null,
+  toolId: null,
   // closed, connecting, connected, reconnecting or failed.
   status: 'closed',
   error: null,
@@ -18,7 +19,7 @@ const slice = createSlice({
     sessionOpened: (state, {payload}) => ({
       ...state,
       ...closedState,
-      sessionId: payload,
+      ...payload,
       status: 'connecting',
     }),
     sessionClosed: state => ({...state, ...closedState}),
@@ -51,6 +52,7 @@ export const {
 export const connectionReducer = slice.reducer;
 
 export const selectSessionId = state => state.connection.sessionId;
+export const selectToolId = state => state.connection.toolId;
 export const selectConnectionStatus = state => state.connection.status;
 export const selectConnectionError = state => state.connection.error;
 export const selectIsConnected = state => state.connection.status === 'connected';

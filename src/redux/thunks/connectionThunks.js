@@ -59,7 +59,7 @@ export const openToolSession =
     const onStatus = ({status, error}) =>
       dispatch(connectionStatusChanged({status, error: error ? serializeError(error) : null}));
 
-    dispatch(sessionOpened(sessionId));
+    dispatch(sessionOpened({sessionId, toolId: address.id}));
     toolSession.openSession({...address, prepareClient, onStatus});
 
     return () => {

@@ -1,9 +1,9 @@
 import {addLibraryItem, readLibraryItem, saveSnapshot} from './libraryThunks.js';
 import {
   changeToolRecord,
+  clearPendingWrite,
   recordToolState,
   recordWriteIntent,
-  saveOptionalRecord,
 } from './toolRecordThunks.js';
 import {readConnectedTool, refreshToolState, writeToTool} from './toolWriteThunks.js';
 import {AppError} from '../../domain/appError.js';
@@ -41,9 +41,6 @@ export const prepareRestore =
     const {target, snapshot} = selectPendingWrite(getState(), serial);
     return {target: recovery === 'finish' ? target : createRollbackTarget(snapshot)};
   };
-
-const clearPendingWrite = serial =>
-  saveOptionalRecord(changeToolRecord(serial, {pendingWrite: null}));
 
 const assertPlanIsWritable = ({toolState, issues: [issue], isBlockedByLock}) => {
   if (issue) {

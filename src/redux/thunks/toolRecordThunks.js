@@ -4,6 +4,7 @@ import {learnToolModel} from './libraryThunks.js';
 import {AppError} from '../../domain/appError.js';
 import {getIsoDateTime} from '../../domain/dates.js';
 import {createHistoryEntries, createWriteIntent} from '../../domain/history.js';
+import {reconcileStoredDrafts} from '../../storage/calibrationStorage.js';
 import {writeHistoryEntry} from '../../storage/historyStorage.js';
 import {readToolRecords, updateStoredToolRecord} from '../../storage/toolRecordStorage.js';
 import {
@@ -42,7 +43,13 @@ export const saveOptionalRecord = thunk => dispatch =>
 export const recordWriteIntent = (serial, intent) =>
   saveOptionalRecord(changeToolRecord(serial, {writeIntent: createWriteIntent(intent)}));
 
-/** Makes `toolState` the last known state, and adds its differences to the history. */
+export const clearPendingWrite = serial =>
+  saveOptionalRecord(changeToolRecord(serial, {pendingWrite: null}));
+
+/**
+ * Makes `toolState` the last known state, adds its differences to the history, and settles any
+ * calibration draft against it.
+ */
 export const recordToolState =
   (toolState, {isWriteComplete = false} = {}) =>
   async (dispatch, getState, {documentStore}) => {
@@ -65,5 +72,6 @@ export const recordToolState =
     };
 
     await dispatch(saveOptionalRecord(saveToolRecord(serial, getNewRecord)));
+    await dispatch(saveOptionalRecord(() => reconcileStoredDrafts(documentStore, toolState)));
     await dispatch(saveOptionalRecord(learnToolModel(toolState.info)));
   };

@@ -33,6 +33,22 @@ export const runExclusiveWrite = runWrite => async (dispatch, getState) => {
   }
 };
 
+/** Runs `runJob(signal)` as the exclusive write. It outlives its screen, and cancelJob aborts it. */
+export const runCancellableJob =
+  runJob =>
+  (dispatch, getState, {jobContext}) =>
+    dispatch(
+      runExclusiveWrite(() => {
+        jobContext.controller = new AbortController();
+        return runJob(jobContext.controller.signal);
+      }),
+    );
+
+export const cancelJob =
+  () =>
+  (dispatch, getState, {jobContext}) =>
+    jobContext.controller?.abort();
+
 /** Like refreshToolState, but rejects during a write, when the tool's state is transient. */
 export const readConnectedTool =
   () =>

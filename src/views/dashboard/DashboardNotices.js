@@ -1,16 +1,84 @@
-import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useNavigation} from '@react-navigation/native';
+import {useDispatch, useSelector} from 'react-redux';
 
+import LoadedFirmwareNotice from '../../components/LoadedFirmwareNotice.js';
 import LockNotice from '../../components/LockNotice.js';
 import Notice from '../../components/Notice.js';
+import UpgradeStatus from '../../components/UpgradeStatus.js';
+import {isCalibrationDue} from '../../domain/calibration.js';
+import {isClockWrong} from '../../domain/toolInfo.js';
+import {useFormatters} from '../../hooks/useFormatters.js';
+import {useToolData} from '../../hooks/useToolData.js';
+import {selectAppSettings} from '../../redux/slices/appSettingsSlice.js';
+import {selectToolInfo} from '../../redux/slices/connectionSlice.js';
+import {selectFirmwareJob} from '../../redux/slices/firmwareSlice.js';
 import {selectHasRecordSaveFailed} from '../../redux/slices/toolRecordsSlice.js';
+import {unloadFirmware} from '../../redux/thunks/firmwareThunks.js';
+import {readToolStats} from '../../redux/thunks/logThunks.js';
+import {setToolClock} from '../../redux/thunks/serviceThunks.js';
+
+const UpgradeNotice = () => {
+  const dispatch = useDispatch();
+  const job = useSelector(selectFirmwareJob);
+  return job && <UpgradeStatus job={job} onDismiss={() => dispatch(unloadFirmware())} />;
+};
+
+const CalibrationDueNotice = ({info: {serial, calibrationDate, calibrationFactor}}) => {
+  const {t, formatCount, formatDate, formatLabelled} = useFormatters();
+  const navigation = useNavigation();
+  const appSettings = useSelector(selectAppSettings);
+  const stats = useToolData(readToolStats, `${calibrationDate}:${calibrationFactor}`).data;
+  const lines = [
+    formatLabelled(t('toolInfo.calibrationDate'), formatDate(calibrationDate)),
+    stats &&
+      formatLabelled(
+        t('statistics.cyclesSinceCalibration'),
+        formatCount(stats.cyclesSinceCalibration),
+      ),
+  ];
+
+  return (
+    isCalibrationDue({calibrationDate, ...stats}, appSettings) && (
+      <Notice
+        icon="scale-balance"
+        title={t('calibration.due')}
+        message={lines.filter(Boolean).join('\n')}
+        actions={[
+          {
+            label: t('calibration.calibrate'),
+            onPress: () => navigation.navigate('Calibration', {serial}),
+          },
+        ]}
+      />
+    )
+  );
+};
 
 const DashboardNotices = ({operation}) => {
-  const {t} = useTranslation();
+  const {t, formatDuration} = useFormatters();
+  const info = useSelector(selectToolInfo);
   const hasRecordSaveFailed = useSelector(selectHasRecordSaveFailed);
+
   return (
     <>
       <LockNotice operation={operation} />
+      <UpgradeNotice />
+      <LoadedFirmwareNotice />
+      <CalibrationDueNotice info={info} />
+      {isClockWrong(info) && (
+        <Notice
+          icon="clock-alert-outline"
+          message={t('dashboard.clockWrong', {
+            duration: formatDuration(Math.abs(info.clockOffsetSeconds)),
+          })}
+          actions={[
+            {
+              label: t('dashboard.setClock'),
+              onPress: () => operation.runThunk(setToolClock(), t('dashboard.clockSet')),
+            },
+          ]}
+        />
+      )}
       {hasRecordSaveFailed && <Notice message={t('dashboard.recordSaveFailed')} />}
     </>
   );

@@ -18,13 +18,19 @@ const TILES = [
   {routeName: 'Errors', icon: 'alert-outline'},
   {routeName: 'Statistics', icon: 'chart-bar'},
   {routeName: 'BackupRestore', icon: 'backup-restore'},
+  {routeName: 'Calibration', icon: 'scale-balance'},
+  {routeName: 'Firmware', icon: 'chip'},
+  {routeName: 'Wifi', icon: 'wifi'},
+  {routeName: 'ToolInfo', icon: 'information-outline'},
+  {routeName: 'FactoryReset', icon: 'delete-forever-outline', isDestructive: true},
 ];
 
 const TileGrid = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {scaledWidth} = useLayout();
-  const {serial} = useSelector(selectToolInfo);
+  const {serial, wifiCapable} = useSelector(selectToolInfo);
+  const tiles = TILES.filter(({routeName}) => routeName !== 'Wifi' || wifiCapable);
   const columnCount = Math.min(
     Math.max(Math.floor(scaledWidth / MIN_TILE_WIDTH), 1),
     MAX_COLUMN_COUNT,
@@ -32,7 +38,7 @@ const TileGrid = () => {
 
   return (
     <View style={styles.grid}>
-      {TILES.map(({routeName, ...tile}) => (
+      {tiles.map(({routeName, ...tile}) => (
         <View
           key={routeName}
           style={[styles.cell, {width: `${Math.floor(1000 / columnCount) / 10}%`}]}>

@@ -1,20 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import AppText from '../components/AppText.js';
-import ChoiceGroup from '../components/ChoiceGroup.js';
-import Columns from '../components/Columns.js';
-import Screen from '../components/Screen.js';
-import ScrollContent from '../components/ScrollContent.js';
-import SectionCard from '../components/SectionCard.js';
-import ValueRow from '../components/ValueRow.js';
-import {LANGUAGES} from '../domain/appSettings.js';
-import {TORQUE_UNITS, UNIT_SYMBOLS} from '../domain/units.js';
-import {useOperation} from '../hooks/useOperation.js';
-import {ERROR_CATALOGUE_VERSION, LANGUAGE_NAMES} from '../i18n/createI18n.js';
-import {selectAppSettings} from '../redux/slices/appSettingsSlice.js';
-import {selectDevice} from '../redux/slices/deviceSlice.js';
-import {changeAppSettings} from '../redux/thunks/appThunks.js';
+import CalibrationIntervalCard from './CalibrationIntervalCard.js';
+import AppText from '../../components/AppText.js';
+import ChoiceGroup from '../../components/ChoiceGroup.js';
+import Columns from '../../components/Columns.js';
+import Screen from '../../components/Screen.js';
+import ScrollContent from '../../components/ScrollContent.js';
+import SectionCard from '../../components/SectionCard.js';
+import ValueRow from '../../components/ValueRow.js';
+import {LANGUAGES} from '../../domain/appSettings.js';
+import {TORQUE_UNITS, UNIT_SYMBOLS} from '../../domain/units.js';
+import {useOperation} from '../../hooks/useOperation.js';
+import {ERROR_CATALOGUE_VERSION, LANGUAGE_NAMES} from '../../i18n/createI18n.js';
+import {selectAppSettings} from '../../redux/slices/appSettingsSlice.js';
+import {selectDevice} from '../../redux/slices/deviceSlice.js';
+import {changeAppSettings} from '../../redux/thunks/appThunks.js';
 
 const SettingsScreen = () => {
   const {t, i18n} = useTranslation();
@@ -50,6 +51,7 @@ const SettingsScreen = () => {
             </SectionCard>
           </>
           <>
+            <CalibrationIntervalCard appSettings={appSettings} onChange={saveSettings} />
             <SectionCard title={t('settings.about')}>
               <ValueRow label={t('settings.appVersion')} value={appVersion} />
               <ValueRow label={t('settings.catalogueVersion')} value={ERROR_CATALOGUE_VERSION} />
