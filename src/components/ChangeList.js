@@ -67,7 +67,7 @@ const ChangeList = ({
   changes: {slotChanges, settingChanges, infoChanges = [], skippedSettingKeys = []},
   activeSlot,
 }) => {
-  const {t, describeValueChanges, formatOption} = useFormatters();
+  const {t, describeValueChanges, formatOption, formatSettingValue} = useFormatters();
   return (
     <>
       {slotChanges.map(change => (
@@ -79,8 +79,12 @@ const ChangeList = ({
         />
       ))}
       {settingChanges.length + infoChanges.length + skippedSettingKeys.length > 0 && <Divider />}
-      {describeValueChanges({settingChanges, infoChanges}).map(({label, oldText, newText}) => (
-        <ValueRow key={label} label={label} value={`${oldText} → ${newText}`} />
+      {describeValueChanges({settingChanges, infoChanges}).map(({label, oldValue, newValue}) => (
+        <ValueRow
+          key={label}
+          label={label}
+          value={`${formatSettingValue(oldValue)} → ${formatSettingValue(newValue)}`}
+        />
       ))}
       {skippedSettingKeys.map(key => (
         <ValueRow

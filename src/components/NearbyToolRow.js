@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import AppIcon from './AppIcon.js';
 import AppText from './AppText.js';
 import ListRow from './ListRow.js';
+import PendingWriteBadge from './PendingWriteBadge.js';
 import RowAvatar from './RowAvatar.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 import {MISSING_VALUE, joinDetails} from '../i18n/valueFormatters.js';
@@ -46,8 +47,9 @@ const NearbyToolRow = ({tool: {name, serial, rssi, lastSeenMs}, isChecked, onPre
         </View>
       }
       isChecked={isChecked}
-      onPress={onPress}
-    />
+      onPress={onPress}>
+      <PendingWriteBadge serial={serial} />
+    </ListRow>
   );
 };
 

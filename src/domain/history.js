@@ -73,3 +73,16 @@ export const createHistoryEntries = (record, toolState, {isWriteComplete}) => {
   }
   return entries;
 };
+
+/** Returns the entries that changed `slot`, reduced to that change. A null `slot` keeps all. */
+export const filterHistoryBySlot = (entries, slot) =>
+  slot === null
+    ? entries
+    : entries
+        .map(entry => ({
+          ...entry,
+          slotChanges: entry.slotChanges.filter(change => change.slot === slot),
+          settingChanges: [],
+          infoChanges: [],
+        }))
+        .filter(entry => entry.slotChanges.length > 0);

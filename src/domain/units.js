@@ -3,6 +3,7 @@ import {roundToDecimals} from './decimal.js';
 const NM_PER_UNIT = {Nm: 1, ftLb: 1.35582, inLb: 0.112985};
 const DISPLAY_RESOLUTION = 0.01;
 
+export const QUANTITIES = ['torque', 'angle', 'speed'];
 export const TORQUE_UNITS = Object.keys(NM_PER_UNIT);
 export const UNIT_SYMBOLS = {Nm: 'Nm', ftLb: 'ft·lb', inLb: 'in·lb'};
 

@@ -4,15 +4,15 @@ import {useDispatch} from 'react-redux';
 
 import {startToolScan} from '../redux/thunks/appThunks.js';
 
-/** Scans while the screen is focused and `isEnabled`. Returns `{status, tools}`. */
-export const useToolScan = (isEnabled = true) => {
+/** Scans while the screen is focused and not `isPaused`. Returns `{status, tools}`. */
+export const useToolScan = ({isPaused = false} = {}) => {
   const dispatch = useDispatch();
   const [scan, setScan] = useState({status: 'starting', tools: []});
   useFocusEffect(
     useCallback(
-      () => (isEnabled ? dispatch(startToolScan(setScan)) : undefined),
-      [dispatch, isEnabled],
+      () => (isPaused ? undefined : dispatch(startToolScan(setScan))),
+      [dispatch, isPaused],
     ),
   );
-  return scan;
+  return isPaused ? {status: 'paused', tools: []} : scan;
 };

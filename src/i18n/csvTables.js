@@ -1,8 +1,10 @@
 /* Each function returns the translated columns of one CSV export; see docs/file-formats.md. */
+import {joinDetails} from './valueFormatters.js';
 import {computeRatio} from '../domain/calibration.js';
 import {formatIsoTimeWithOffset} from '../domain/dates.js';
 import {roundToDecimals} from '../domain/decimal.js';
-import {convertFromNm} from '../domain/units.js';
+import {diffPsets} from '../domain/diff.js';
+import {QUANTITIES, convertFromNm} from '../domain/units.js';
 
 // 4 decimals keep the 0.001 Nm resolution in every unit.
 const convertTorque = (torqueNm, units) =>
@@ -94,4 +96,107 @@ export const createCalibrationTable = ({t, units, decimalMark, getUnitSymbol}, s
       run.oldFactor,
       run.newFactor,
     ]),
+});
+
+/** Returns the value and the unit of a field of diffPsets. */
+const convertField = ({units, formatField, getUnitSymbol}, field) => {
+  if (field === null) {
+    return [null, null];
+  }
+  const {kind, value} = field;
+  return QUANTITIES.includes(kind)
+    ? [kind === 'torque' ? convertTorque(value, units) : value, getUnitSymbol(kind)]
+    : [formatField(field), null];
+};
+
+const listChangeRows = (formatters, entry) => {
+  const {formatFieldPath, describeValueChanges} = formatters;
+  const fieldRows = entry.slotChanges.flatMap(({slot, oldPset, newPset}) =>
+    diffPsets(oldPset, newPset).map(({path, oldField, newField}) => [
+      slot,
+      formatFieldPath(path),
+      ...convertField(formatters, oldField),
+      ...convertField(formatters, newField),
+    ]),
+  );
+  const convertValue = value =>
+    typeof value === 'number' ? value : formatters.formatSettingValue(value);
+  const valueRows = describeValueChanges(entry).map(({label, oldValue, newValue}) => [
+    null,
+    label,
+    convertValue(oldValue),
+    null,
+    convertValue(newValue),
+    null,
+  ]);
+  return [...fieldRows, ...valueRows];
+};
+
+export const createHistoryTable = (formatters, serial) => {
+  const {t, decimalMark, formatOption} = formatters;
+  const changeHeader = [
+    t('csv.slot'),
+    t('csv.field'),
+    t('csv.oldValue'),
+    t('csv.oldUnit'),
+    t('csv.newValue'),
+    t('csv.newUnit'),
+  ];
+  return {
+    nameParts: [serial, 'history'],
+    decimalMark,
+    header: [
+      t('toolInfo.serial'),
+      t('csv.time'),
+      t('csv.since'),
+      t('fields.type'),
+      t('csv.source'),
+      ...changeHeader,
+    ],
+    getRows: entry => {
+      const entryCells = [
+        serial,
+        convertIsoTime(entry.recordedAt),
+        convertIsoTime(entry.since),
+        formatOption('historyType', entry.type),
+        entry.sourceName,
+      ];
+      const changeRows = listChangeRows(formatters, entry);
+      return (changeRows.length > 0 ? changeRows : [changeHeader.map(() => null)]).map(cells => [
+        ...entryCells,
+        ...cells,
+      ]);
+    },
+  };
+};
+
+export const createRolloutTable = ({t, decimalMark}, {sourceName}, recordsBySerial) => ({
+  nameParts: [sourceName, 'rollout'],
+  decimalMark,
+  header: [
+    t('toolInfo.serial'),
+    t('knownTools.stationLabel'),
+    t('csv.outcome'),
+    t('csv.changedSlotCount'),
+    t('csv.differingSlots'),
+    t('csv.verifiedAt'),
+    t('library.types.virtual'),
+  ],
+  getRows: ({serial, status, plan, snapshotId, verifiedAt}) => {
+    const isLeftLocked = snapshotId !== null;
+    const slotNames = plan?.slotChanges.map(({slot}) => t('psets.slot', {slot})) ?? [];
+    const changedCount = status === 'programmed' ? slotNames.length : 0;
+    return [
+      [
+        serial,
+        recordsBySerial[serial]?.stationLabel,
+        joinDetails(t(`rollout.statuses.${status}`), isLeftLocked && t('rollout.statuses.locked')),
+        // After an interrupted write the count is unknown.
+        isLeftLocked ? null : changedCount,
+        joinDetails(...slotNames),
+        convertIsoTime(verifiedAt),
+        sourceName,
+      ],
+    ];
+  },
 });

@@ -1,9 +1,7 @@
 import {MISSING_VALUE, joinDetails} from './valueFormatters.js';
 import {getFinalStep} from '../domain/pset.js';
 import {UNKNOWN_RATING, getSpeedRange, getTorqueRange} from '../domain/psetValidation.js';
-import {UNIT_SYMBOLS, convertRangeFromNm} from '../domain/units.js';
-
-const QUANTITIES = ['torque', 'angle', 'speed'];
+import {QUANTITIES, UNIT_SYMBOLS, convertRangeFromNm} from '../domain/units.js';
 
 /** Creates the formatters that describe Psets, validation issues and errors. */
 export const createTextFormatters = (
@@ -128,18 +126,11 @@ export const createTextFormatters = (
     return typeof value === 'number' ? formatNumber(value, 6) : value;
   };
 
-  /** Returns `{label, oldText, newText}` for each changed setting and info field. */
-  const describeValueChanges = ({settingChanges, infoChanges}) => {
-    const describeChange = (label, {oldValue, newValue}) => ({
-      label,
-      oldText: formatSettingValue(oldValue),
-      newText: formatSettingValue(newValue),
-    });
-    return [
-      ...settingChanges.map(change => describeChange(formatOption('setting', change.key), change)),
-      ...infoChanges.map(change => describeChange(t(`toolInfo.${change.key}`), change)),
-    ];
-  };
+  /** Returns `{label, oldValue, newValue}` for each changed setting and info field. */
+  const describeValueChanges = ({settingChanges, infoChanges}) => [
+    ...settingChanges.map(change => ({...change, label: formatOption('setting', change.key)})),
+    ...infoChanges.map(change => ({...change, label: t(`toolInfo.${change.key}`)})),
+  ];
 
   return {
     formatSettingValue,

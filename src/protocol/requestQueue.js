@@ -139,7 +139,8 @@ export const createRequestQueue = sendMessage => {
     if (ok) {
       request.resolve(data);
     } else {
-      request.reject(new AppError(err, `op=${request.op} id=${id} failed with err=${err}`));
+      const message = `op=${request.op} id=${id} failed with err=${err}`;
+      request.reject(new AppError(err, message, {refusedOp: request.op}));
     }
     sendDueRequests();
   };

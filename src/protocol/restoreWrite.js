@@ -13,14 +13,15 @@ const writeToolSettings = async (client, settingChanges) => {
 
 /**
  * Locks the tool, writes and reads back the changes of `plan`, and unlocks. A failure leaves the
- * tool locked. Calls `onProgress(fraction)`, and resolves with the new tool state.
+ * tool locked. Calls `onProgress(fraction)` from the lock on, and resolves with the new tool state.
  */
 export const writeRestorePlan = async (client, plan, onProgress) => {
   const {toolState, target, psets, slotChanges, settingChanges} = plan;
   const slots = slotChanges.map(({slot, newPset}) => ({slot, pset: newPset}));
 
   await writeLocked(client, true);
-  await writeSlots(client, slots, writtenCount => onProgress?.(writtenCount / (slots.length + 1)));
+  onProgress(0);
+  await writeSlots(client, slots, writtenCount => onProgress(writtenCount / (slots.length + 1)));
   const toolSettings =
     settingChanges.length > 0
       ? await writeToolSettings(client, settingChanges)

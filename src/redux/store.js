@@ -8,6 +8,7 @@ import {deviceReducer} from './slices/deviceSlice.js';
 import {firmwareJobReducer} from './slices/firmwareSlice.js';
 import {libraryReducer} from './slices/librarySlice.js';
 import {liveResultsReducer} from './slices/liveResultsSlice.js';
+import {rolloutReducer} from './slices/rolloutSlice.js';
 import {toolRecordsReducer} from './slices/toolRecordsSlice.js';
 
 /** Thunks receive `services`, and the objects that are built on them, as their third argument. */
@@ -27,6 +28,7 @@ export const createAppStore = services => {
       firmwareJob: firmwareJobReducer,
       library: libraryReducer,
       liveResults: liveResultsReducer,
+      rollout: rolloutReducer,
       toolRecords: toolRecordsReducer,
     },
     middleware: getDefaultMiddleware =>

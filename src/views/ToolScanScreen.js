@@ -1,19 +1,22 @@
 import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
 
-import AppText from '../components/AppText.js';
-import EmptyState from '../components/EmptyState.js';
-import ItemList from '../components/ItemList.js';
 import LoadedFirmwareNotice from '../components/LoadedFirmwareNotice.js';
 import NavigationTile from '../components/NavigationTile.js';
-import NearbyToolRow from '../components/NearbyToolRow.js';
-import ScanNotice from '../components/ScanNotice.js';
+import NearbyToolList from '../components/NearbyToolList.js';
+import Notice from '../components/Notice.js';
 import Screen from '../components/Screen.js';
 import WrapRow from '../components/WrapRow.js';
 import {useToolScan} from '../hooks/useToolScan.js';
+import {rolloutClosed, selectIsRollingOut, selectRollout} from '../redux/slices/rolloutSlice.js';
 
 const ToolScanScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const {status, tools} = useToolScan();
+  const dispatch = useDispatch();
+  const rollout = useSelector(selectRollout);
+  const isRollingOut = useSelector(selectIsRollingOut);
+  // A rollout connects to tools itself.
+  const scan = useToolScan({isPaused: isRollingOut});
 
   return (
     <Screen
@@ -21,38 +24,37 @@ const ToolScanScreen = ({navigation}) => {
       headerActions={[
         {label: t('screens.Settings'), icon: 'cog', onPress: () => navigation.navigate('Settings')},
       ]}>
-      <ItemList
-        isGrid
-        items={tools}
-        getKey={tool => tool.id}
-        renderItem={tool => (
-          <NearbyToolRow
-            tool={tool}
-            onPress={() => navigation.navigate('Dashboard', {id: tool.id, serial: tool.serial})}
-          />
-        )}
+      <NearbyToolList
+        {...scan}
+        getRowProps={({id, serial}) => ({
+          onPress: () => navigation.navigate('Dashboard', {id, serial}),
+        })}
         header={
           <>
-            <ScanNotice status={status} />
             <LoadedFirmwareNotice />
+            {rollout && (
+              <Notice
+                tone="primary"
+                icon="source-branch"
+                title={t('screens.Rollout')}
+                message={rollout.target.sourceName}
+                actions={[{label: t('common.show'), onPress: () => navigation.navigate('Rollout')}]}
+                onDismiss={isRollingOut ? undefined : () => dispatch(rolloutClosed())}
+              />
+            )}
             <WrapRow minItemWidth={130}>
               <NavigationTile
                 icon="bookshelf"
                 label={t('screens.Library')}
                 onPress={() => navigation.navigate('Library')}
               />
+              <NavigationTile
+                icon="toolbox-outline"
+                label={t('screens.KnownTools')}
+                onPress={() => navigation.navigate('KnownTools')}
+              />
             </WrapRow>
-            <AppText variant="titleMedium" role="heading">
-              {t('scan.nearbyTools')}
-            </AppText>
           </>
-        }
-        emptyState={
-          <EmptyState
-            icon="bluetooth-off"
-            isLoading={status === 'scanning' || status === 'starting'}
-            message={t('scan.empty')}
-          />
         }
       />
     </Screen>

@@ -4,6 +4,10 @@ import DashboardScreen from './dashboard/DashboardScreen.js';
 import ErrorsScreen from './ErrorsScreen.js';
 import FactoryResetScreen from './FactoryResetScreen.js';
 import FirmwareScreen from './FirmwareScreen.js';
+import HistoryScreen from './HistoryScreen.js';
+import KnownToolScreen from './knownTools/KnownToolScreen.js';
+import KnownToolsScreen from './knownTools/KnownToolsScreen.js';
+import LastKnownPsetsScreen from './knownTools/LastKnownPsetsScreen.js';
 import ConfigurationLoadPsetScreen from './library/ConfigurationLoadPsetScreen.js';
 import ConfigurationPsetScreen from './library/ConfigurationPsetScreen.js';
 import ConfigurationScreen from './library/ConfigurationScreen.js';
@@ -15,6 +19,8 @@ import LogsScreen from './LogsScreen.js';
 import PsetEditorScreen from './PsetEditorScreen.js';
 import PsetListScreen from './PsetListScreen.js';
 import RestoreReviewScreen from './restoreReview/RestoreReviewScreen.js';
+import RolloutScreen from './rollout/RolloutScreen.js';
+import RolloutSelectionScreen from './rollout/RolloutSelectionScreen.js';
 import SettingsScreen from './settings/SettingsScreen.js';
 import PsetStatisticsScreen from './statistics/PsetStatisticsScreen.js';
 import StatisticsScreen from './statistics/StatisticsScreen.js';
@@ -34,6 +40,12 @@ export const GENERAL_ROUTES = {
   ConfigurationLoadPset: ConfigurationLoadPsetScreen,
   Logs: LogsScreen,
   Calibration: CalibrationScreen,
+  History: HistoryScreen,
+  KnownTools: KnownToolsScreen,
+  KnownTool: KnownToolScreen,
+  LastKnownPsets: LastKnownPsetsScreen,
+  RolloutSelection: RolloutSelectionScreen,
+  Rollout: RolloutScreen,
 };
 
 /** Screens above the Dashboard, which need the state of its tool. */

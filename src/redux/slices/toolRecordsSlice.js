@@ -2,11 +2,10 @@ import {createSlice} from '@reduxjs/toolkit';
 
 const slice = createSlice({
   name: 'toolRecords',
-  initialState: {recordsBySerial: {}, damagedCount: 0, hasSaveFailed: false},
+  initialState: {recordsBySerial: {}, hasSaveFailed: false},
   reducers: {
-    toolRecordsLoaded: (state, {payload: {items, damagedCount}}) => {
-      state.damagedCount = damagedCount;
-      for (const record of items) {
+    toolRecordsLoaded: (state, {payload: records}) => {
+      for (const record of records) {
         // A record that was saved during the load is newer.
         state.recordsBySerial[record.info.serial] ??= record;
       }
@@ -34,5 +33,4 @@ export const selectStationLabel = (state, serial) =>
   selectToolRecord(state, serial)?.stationLabel ?? '';
 export const selectPendingWrite = (state, serial) =>
   selectToolRecord(state, serial)?.pendingWrite ?? null;
-export const selectDamagedRecordCount = state => state.toolRecords.damagedCount;
 export const selectHasRecordSaveFailed = state => state.toolRecords.hasSaveFailed;

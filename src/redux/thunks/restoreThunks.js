@@ -8,6 +8,7 @@ import {
 import {readConnectedTool, refreshToolState, writeToTool} from './toolWriteThunks.js';
 import {AppError} from '../../domain/appError.js';
 import {diffPrograms, hasChanges} from '../../domain/diff.js';
+import {filterHistoryBySlot} from '../../domain/history.js';
 import {createBackupContent} from '../../domain/libraryItem.js';
 import {createRollbackTarget, createUndoTarget, planRestore} from '../../domain/restorePlan.js';
 import {writeRestorePlan} from '../../protocol/restoreWrite.js';
@@ -21,22 +22,18 @@ export const backUpTool = () => async dispatch =>
 
 /**
  * Reads the connected tool afresh. Resolves with the library `{item}`, or with the `{target}` that
- * undoes `historyEntryId` or performs `recovery` (finish or rollback).
+ * undoes `historyEntryId` (in `slot` only, if given) or performs `recovery` (finish or rollback).
  */
 export const prepareRestore =
-  ({itemId, historyEntryId, recovery}) =>
+  ({itemId, historyEntryId, slot = null, recovery}) =>
   async (dispatch, getState, {documentStore}) => {
     const {serial, model} = (await dispatch(readConnectedTool())).info;
     if (itemId) {
       return {item: await dispatch(readLibraryItem(itemId))};
     }
     if (historyEntryId) {
-      return {
-        target: createUndoTarget(
-          await readHistoryEntry(documentStore, serial, historyEntryId),
-          model,
-        ),
-      };
+      const entry = await readHistoryEntry(documentStore, serial, historyEntryId);
+      return {target: createUndoTarget(filterHistoryBySlot([entry], slot)[0], model)};
     }
     const {target, snapshot} = selectPendingWrite(getState(), serial);
     return {target: recovery === 'finish' ? target : createRollbackTarget(snapshot)};
@@ -68,7 +65,17 @@ export const applyRestorePlan =
       );
     }
     await dispatch(recordWriteIntent(serial, target));
-    const newToolState = await writeRestorePlan(client, plan, onProgress);
+    let hasLocked = false;
+    const newToolState = await writeRestorePlan(client, plan, fraction => {
+      hasLocked = true;
+      onProgress?.(fraction);
+    }).catch(async error => {
+      // A tool that refused the lock is unchanged, so there is nothing to finish or roll back.
+      if (!isRecovery && !hasLocked && error.params?.refusedOp === 'setLocked') {
+        await dispatch(clearPendingWrite(serial));
+      }
+      throw error;
+    });
     onWritten?.(newToolState);
     await dispatch(recordToolState(newToolState, {isWriteComplete: true}));
     await dispatch(clearPendingWrite(serial));

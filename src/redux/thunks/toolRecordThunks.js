@@ -5,9 +5,15 @@ import {AppError} from '../../domain/appError.js';
 import {getIsoDateTime} from '../../domain/dates.js';
 import {createHistoryEntries, createWriteIntent} from '../../domain/history.js';
 import {reconcileStoredDrafts} from '../../storage/calibrationStorage.js';
-import {writeHistoryEntry} from '../../storage/historyStorage.js';
-import {readToolRecords, updateStoredToolRecord} from '../../storage/toolRecordStorage.js';
+import {readHistory, writeHistoryEntry} from '../../storage/historyStorage.js';
 import {
+  deleteToolRecord,
+  readToolRecords,
+  updateStoredToolRecord,
+} from '../../storage/toolRecordStorage.js';
+import {
+  selectToolRecord,
+  toolRecordDeleted,
   toolRecordSaveFailed,
   toolRecordSaved,
   toolRecordsLoaded,
@@ -18,7 +24,9 @@ const NEW_RECORD_FIELDS = {stationLabel: '', hasUnseenChange: false, pendingWrit
 export const loadToolRecords =
   () =>
   async (dispatch, getState, {documentStore}) => {
-    dispatch(toolRecordsLoaded(await readToolRecords(documentStore)));
+    const {items: records, damagedCount} = await readToolRecords(documentStore);
+    dispatch(toolRecordsLoaded(records));
+    return {damagedCount};
   };
 
 const saveToolRecord =
@@ -74,4 +82,22 @@ export const recordToolState =
     await dispatch(saveOptionalRecord(saveToolRecord(serial, getNewRecord)));
     await dispatch(saveOptionalRecord(() => reconcileStoredDrafts(documentStore, toolState)));
     await dispatch(saveOptionalRecord(learnToolModel(toolState.info)));
+  };
+
+/** Resolves with the history of `serial`, and marks a change made elsewhere as seen. */
+export const openHistory =
+  serial =>
+  async (dispatch, getState, {documentStore}) => {
+    const history = await readHistory(documentStore, serial);
+    if (selectToolRecord(getState(), serial)?.hasUnseenChange) {
+      await dispatch(saveOptionalRecord(changeToolRecord(serial, {hasUnseenChange: false})));
+    }
+    return history;
+  };
+
+export const forgetTool =
+  serial =>
+  async (dispatch, getState, {documentStore}) => {
+    await deleteToolRecord(documentStore, serial);
+    dispatch(toolRecordDeleted(serial));
   };

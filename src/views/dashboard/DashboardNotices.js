@@ -12,7 +12,7 @@ import {useToolData} from '../../hooks/useToolData.js';
 import {selectAppSettings} from '../../redux/slices/appSettingsSlice.js';
 import {selectToolInfo} from '../../redux/slices/connectionSlice.js';
 import {selectFirmwareJob} from '../../redux/slices/firmwareSlice.js';
-import {selectHasRecordSaveFailed} from '../../redux/slices/toolRecordsSlice.js';
+import {selectHasRecordSaveFailed, selectToolRecord} from '../../redux/slices/toolRecordsSlice.js';
 import {unloadFirmware} from '../../redux/thunks/firmwareThunks.js';
 import {readToolStats} from '../../redux/thunks/logThunks.js';
 import {setToolClock} from '../../redux/thunks/serviceThunks.js';
@@ -56,12 +56,28 @@ const CalibrationDueNotice = ({info: {serial, calibrationDate, calibrationFactor
 
 const DashboardNotices = ({operation}) => {
   const {t, formatDuration} = useFormatters();
+  const navigation = useNavigation();
   const info = useSelector(selectToolInfo);
+  const hasUnseenChange = useSelector(
+    state => selectToolRecord(state, info.serial)?.hasUnseenChange,
+  );
   const hasRecordSaveFailed = useSelector(selectHasRecordSaveFailed);
 
   return (
     <>
       <LockNotice operation={operation} />
+      {hasUnseenChange && (
+        <Notice
+          title={t('options.historyType.external')}
+          message={t('dashboard.changedElsewhere')}
+          actions={[
+            {
+              label: t('common.show'),
+              onPress: () => navigation.navigate('History', {serial: info.serial}),
+            },
+          ]}
+        />
+      )}
       <UpgradeNotice />
       <LoadedFirmwareNotice />
       <CalibrationDueNotice info={info} />

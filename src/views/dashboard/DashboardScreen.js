@@ -5,15 +5,16 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import DashboardNotices from './DashboardNotices.js';
 import NokAlert from './NokAlert.js';
-import TileGrid from './TileGrid.js';
 import ToolSummaryCard from './ToolSummaryCard.js';
 import Columns from '../../components/Columns.js';
 import EmptyState from '../../components/EmptyState.js';
 import LatestResultCard from '../../components/LatestResultCard.js';
 import ScrollContent from '../../components/ScrollContent.js';
+import TileGrid from '../../components/TileGrid.js';
 import ToolScreen from '../../components/ToolScreen.js';
 import {AppError} from '../../domain/appError.js';
 import {useOperation} from '../../hooks/useOperation.js';
+import {useStationLabelAction} from '../../hooks/useStationLabelAction.js';
 import {joinDetails} from '../../i18n/valueFormatters.js';
 import {
   selectConnectionStatus,
@@ -23,6 +24,21 @@ import {
 import {selectLatestResult} from '../../redux/slices/liveResultsSlice.js';
 import {selectStationLabel} from '../../redux/slices/toolRecordsSlice.js';
 import {identifyTool, openToolSession} from '../../redux/thunks/connectionThunks.js';
+
+const ROUTE_NAMES = [
+  'PsetList',
+  'LiveResults',
+  'Logs',
+  'Errors',
+  'Statistics',
+  'History',
+  'BackupRestore',
+  'Calibration',
+  'Firmware',
+  'Wifi',
+  'ToolInfo',
+  'FactoryReset',
+];
 
 // A component of its own, so that a result does not re-render the whole Dashboard.
 const LiveResultCard = () => <LatestResultCard result={useSelector(selectLatestResult)} />;
@@ -37,6 +53,7 @@ const DashboardScreen = ({route}) => {
   const status = useSelector(selectConnectionStatus);
   const serial = info?.serial ?? advertisedSerial;
   const stationLabel = useSelector(state => selectStationLabel(state, serial));
+  const {labelAction, labelDialog} = useStationLabelAction(serial, operation);
 
   useEffect(
     () => dispatch(openToolSession({id, serial: advertisedSerial})),
@@ -60,7 +77,7 @@ const DashboardScreen = ({route}) => {
     <ToolScreen
       title={stationLabel || serial || t('scan.unknownTool')}
       subtitle={joinDetails(stationLabel && serial, info?.model)}
-      headerActions={[identifyAction]}
+      headerActions={[labelAction, identifyAction]}
       operation={operation}>
       {info ? (
         <ScrollContent>
@@ -69,12 +86,16 @@ const DashboardScreen = ({route}) => {
             <LiveResultCard />
             <ToolSummaryCard />
           </Columns>
-          <TileGrid />
+          <TileGrid
+            serial={serial}
+            routeNames={ROUTE_NAMES.filter(name => name !== 'Wifi' || info.wifiCapable)}
+          />
         </ScrollContent>
       ) : (
         status !== 'failed' && <EmptyState isLoading message={t('connection.connectingHint')} />
       )}
       <NokAlert />
+      {labelDialog}
     </ToolScreen>
   );
 };

@@ -4,6 +4,8 @@ import {useSelector} from 'react-redux';
 import ConfigurationOptions from './ConfigurationOptions.js';
 import LibraryItemLoader from './LibraryItemLoader.js';
 import ToolSettingRows from './ToolSettingRows.js';
+import {useWriteAction} from './useWriteAction.js';
+import AppButton from '../../components/AppButton.js';
 import Notice from '../../components/Notice.js';
 import ReadOnlySlotList from '../../components/ReadOnlySlotList.js';
 import Screen from '../../components/Screen.js';
@@ -16,6 +18,11 @@ import {useOperation} from '../../hooks/useOperation.js';
 import {useSlotActions} from '../../hooks/useSlotActions.js';
 import {selectToolModels} from '../../redux/slices/librarySlice.js';
 import {setConfigurationSlot, shareLibraryItem} from '../../redux/thunks/libraryThunks.js';
+
+const WriteButton = ({itemId}) => {
+  const writeAction = useWriteAction(itemId);
+  return writeAction && <AppButton {...writeAction} />;
+};
 
 const VirtualConfiguration = ({item, toolModels, operation, shareAction}) => {
   const {t} = useFormatters();
@@ -47,6 +54,7 @@ const VirtualConfiguration = ({item, toolModels, operation, shareAction}) => {
         header={
           <>
             <ConfigurationOptions item={item} operation={operation} />
+            <WriteButton itemId={itemId} />
             {invalidSlots.length > 0 && (
               <Notice
                 message={t('configuration.invalidSlots', {
@@ -79,6 +87,7 @@ const Backup = ({item, toolModels, operation, shareAction}) => {
           <SectionCard title={t('library.types.backup')}>
             <ValueRow label={t('toolInfo.model')} value={item.toolModel} />
             <ToolSettingRows toolSettings={item.toolSettings} />
+            <WriteButton itemId={item.id} />
           </SectionCard>
         }
       />

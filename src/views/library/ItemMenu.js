@@ -1,11 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import NameDialog from './NameDialog.js';
+import {useWriteAction} from './useWriteAction.js';
 import MenuDialog from '../../components/dialogs/MenuDialog.js';
-import {selectToolInfo} from '../../redux/slices/connectionSlice.js';
 import {
   duplicateLibraryItem,
   renameLibraryItem,
@@ -15,8 +13,7 @@ import {
 /** The actions of the item `summary`, which is null while the menu is closed. */
 const ItemMenu = ({summary, operation, onDelete, onDismiss}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const serial = useSelector(state => selectToolInfo(state)?.serial);
+  const writeAction = useWriteAction(summary?.id);
   const [prompt, setPrompt] = useState(null);
 
   const createNameAction = (label, icon, createThunk) => ({
@@ -26,12 +23,7 @@ const ItemMenu = ({summary, operation, onDelete, onDismiss}) => {
   });
 
   const getActions = ({id: itemId, type}) => [
-    type !== 'pset' &&
-      serial && {
-        label: t('restore.writeTo', {serial}),
-        icon: 'upload',
-        onPress: () => navigation.navigate('RestoreReview', {itemId}),
-      },
+    type !== 'pset' && writeAction,
     {
       label: t('common.share'),
       icon: 'share-variant',

@@ -8,7 +8,7 @@ import {selectPendingWrite} from '../../redux/slices/toolRecordsSlice.js';
 import {prepareRestore} from '../../redux/thunks/restoreThunks.js';
 
 /** Plans the write that the route's `params` name. The plan follows the tool's state. */
-export const useRestorePlan = ({itemId, historyEntryId, recovery}) => {
+export const useRestorePlan = ({itemId, historyEntryId, slot, recovery}) => {
   const toolState = useSelector(selectToolState);
   const hasPendingWrite = useSelector(
     state => selectPendingWrite(state, toolState.info.serial) !== null,
@@ -16,8 +16,8 @@ export const useRestorePlan = ({itemId, historyEntryId, recovery}) => {
   const [clearsEmptySlots, setClearsEmptySlots] = useState(false);
   const query = useThunkData(
     useCallback(
-      () => prepareRestore({itemId, historyEntryId, recovery}),
-      [itemId, historyEntryId, recovery],
+      () => prepareRestore({itemId, historyEntryId, slot, recovery}),
+      [itemId, historyEntryId, slot, recovery],
     ),
   );
   const source = query.data;
