@@ -134,7 +134,7 @@ module.exports = [
       ],
     },
   },
-  {files: ['dev/browser/**', 'test/e2e/**'], languageOptions: {globals: globals.browser}},
+  {files: ['bench/screens/**', 'dev/browser/**'], languageOptions: {globals: globals.browser}},
   {
     files: ['*.config.js', 'bench/**', 'scripts/**', 'test/**', '**/*.mjs'],
     languageOptions: {globals: globals.node},

@@ -33,6 +33,7 @@ const StepOrderRow = ({index, stepCount, isDragging, onDragStart, onMove}) => {
       <Pressable
         role="button"
         aria-label={t('editor.dragStep', {number})}
+        aria-selected={isDragging}
         onPressIn={onDragStart}
         style={styles.handle}>
         <AppIcon icon="drag" size={28} />
