@@ -3,11 +3,12 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {PaperProvider, Portal} from 'react-native-paper';
+import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider, useDispatch, useSelector} from 'react-redux';
 
 import {darkTheme, lightTheme} from './src/assets/theme.js';
+import DialogHost from './src/components/dialogs/DialogHost.js';
 import ErrorBoundary from './src/components/ErrorBoundary.js';
 import LocaleProvider from './src/components/LocaleProvider.js';
 import OpenedFileHandler from './src/components/OpenedFileHandler.js';
@@ -47,8 +48,7 @@ const AppContent = ({theme}) => {
       <LocaleProvider>
         <PaperProvider theme={theme}>
           <ErrorBoundary>
-            {/* Hosts the dialogs inside the error boundary. */}
-            <Portal.Host>
+            <DialogHost>
               <NavigationContainer theme={theme.dark ? DarkTheme : DefaultTheme}>
                 <Stack.Navigator screenOptions={{headerShown: false, cardStyle: styles.fill}}>
                   {renderScreens(GENERAL_ROUTES)}
@@ -58,7 +58,7 @@ const AppContent = ({theme}) => {
                 </Stack.Navigator>
                 <OpenedFileHandler />
               </NavigationContainer>
-            </Portal.Host>
+            </DialogHost>
           </ErrorBoundary>
           <ToastHost />
         </PaperProvider>

@@ -3,7 +3,11 @@ import {Text, useTheme} from 'react-native-paper';
 /** `tone` is the name of a theme colour. */
 const AppText = ({variant = 'bodyLarge', tone = 'onSurface', style, ...textProps}) => {
   const {colors} = useTheme();
-  return <Text variant={variant} style={[{color: colors[tone]}, style]} {...textProps} />;
+  // Android scales lineHeight beyond maxFontSizeMultiplier.
+  const lineStyle = textProps.maxFontSizeMultiplier && {lineHeight: undefined};
+  return (
+    <Text variant={variant} style={[{color: colors[tone]}, lineStyle, style]} {...textProps} />
+  );
 };
 
 export default AppText;

@@ -22,6 +22,7 @@ const ChoiceGroup = ({label, isLabelHidden = false, options, getOptionLabel, val
               borderless
               role="radio"
               aria-checked={isSelected}
+              accessibilityHint={label}
               onPress={() => !isSelected && onChange(option)}
               style={[styles.option, isSelected ? selectedStyle : unselectedStyle]}>
               <AppText tone={isSelected ? 'onPrimary' : 'onSurface'} style={styles.optionLabel}>

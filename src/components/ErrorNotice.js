@@ -1,16 +1,12 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
-
 import Notice from './Notice.js';
+import {useAnnouncement} from '../hooks/useAnnouncement.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 
 /** Shows and announces an `error` from serializeError. */
 const ErrorNotice = ({error, onRetry, onDismiss}) => {
   const {t, formatError} = useFormatters();
   const message = formatError(error);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Notice

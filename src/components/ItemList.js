@@ -1,6 +1,7 @@
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../assets/theme.js';
+import {splitIntoChunks} from '../domain/arrays.js';
 import {useLayout} from '../hooks/useLayout.js';
 
 /** A screen's virtualized list. With `isGrid` it has two columns on a wide window. */
@@ -8,21 +9,26 @@ const ItemList = ({items, getKey, renderItem, header, footer, emptyState, isGrid
   const {contentStyle, isWide} = useLayout();
   const columnCount = isGrid && isWide ? 2 : 1;
 
+  const renderRow = ({item: rowItems}) => (
+    <View style={styles.row}>
+      {rowItems.map(item => (
+        <View key={getKey(item)} style={[styles.cell, {width: `${100 / columnCount}%`}]}>
+          {renderItem(item)}
+        </View>
+      ))}
+    </View>
+  );
+
   return (
     <FlatList
-      // FlatList cannot change numColumns while it is mounted.
-      key={columnCount}
-      numColumns={columnCount}
-      data={items}
-      keyExtractor={item => String(getKey(item))}
-      renderItem={({item}) => (
-        <View style={[styles.item, columnCount > 1 && styles.gridItem]}>{renderItem(item)}</View>
-      )}
+      // Changing numColumns needs a remount, which would close the header's dialogs on rotation.
+      data={splitIntoChunks(items, columnCount)}
+      keyExtractor={([firstItem]) => String(getKey(firstItem))}
+      renderItem={renderRow}
       initialNumToRender={12}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
-      columnWrapperStyle={columnCount > 1 ? styles.gridRow : undefined}
       ListHeaderComponent={header ? <View style={styles.section}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.section}>{footer}</View> : null}
       ListEmptyComponent={emptyState || null}
@@ -31,9 +37,8 @@ const ItemList = ({items, getKey, renderItem, header, footer, emptyState, isGrid
 };
 
 const styles = StyleSheet.create({
-  item: {paddingBottom: SPACING.small},
-  gridItem: {width: '50%', paddingHorizontal: SPACING.tiny},
-  gridRow: {marginHorizontal: -SPACING.tiny},
+  row: {flexDirection: 'row', marginHorizontal: -SPACING.tiny},
+  cell: {paddingHorizontal: SPACING.tiny, paddingBottom: SPACING.small},
   section: {gap: SPACING.medium, paddingBottom: SPACING.medium},
 });
 

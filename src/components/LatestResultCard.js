@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import AppText from './AppText.js';
@@ -9,8 +9,8 @@ import StatusBadge from './StatusBadge.js';
 import {SPACING} from '../assets/theme.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 import {useNow} from '../hooks/useNow.js';
-import {MISSING_VALUE, joinDetails} from '../i18n/valueFormatters.js';
-import {selectIsConnected} from '../redux/slices/connectionSlice.js';
+import {joinDetails} from '../i18n/valueFormatters.js';
+import {selectIsConnected, selectIsWriting} from '../redux/slices/connectionSlice.js';
 import {selectAreResultsStale, selectHasSyncFailed} from '../redux/slices/liveResultsSlice.js';
 import {reconnectTool} from '../redux/thunks/connectionThunks.js';
 
@@ -24,51 +24,61 @@ const ResultOrigin = ({result}) => {
   );
 };
 
+const ResultValues = ({result, isCurrent}) => {
+  const {formatMagnitude, formatOption, formatQuantity, getUnitSymbol} = useFormatters();
+  const tone = isCurrent ? RESULT_TONES[result.status] : 'secondary';
+  return (
+    <>
+      <View accessible style={styles.values}>
+        <AppText variant="displayLarge" tone={tone} maxFontSizeMultiplier={1}>
+          {formatMagnitude(result.torque, 'torque')}
+          <Text style={styles.unit}>{` ${getUnitSymbol('torque')}`}</Text>
+        </AppText>
+        <AppText variant="headlineMedium">{formatQuantity(result.angle, 'angle')}</AppText>
+      </View>
+      {Boolean(result.nokReason) && (
+        <AppText variant="titleMedium" tone="error">
+          {formatOption('nokReason', result.nokReason)}
+        </AppText>
+      )}
+      <ResultOrigin result={result} />
+    </>
+  );
+};
+
 const LatestResultCard = ({result, isPaused = false}) => {
-  const {t, formatMagnitude, formatOption, formatQuantity, getUnitSymbol} = useFormatters();
+  const {t} = useFormatters();
   const dispatch = useDispatch();
   const isStale = useSelector(selectAreResultsStale);
+  const isWriting = useSelector(selectIsWriting);
   const hasSyncFailed = useSelector(
     state => selectIsConnected(state) && selectHasSyncFailed(state),
   );
   const isCurrent = !isStale && !isPaused;
-  const tone = result && isCurrent ? RESULT_TONES[result.status] : 'secondary';
+  const retryAction = {
+    label: t('common.tryAgain'),
+    disabled: isWriting,
+    onPress: () => dispatch(reconnectTool()),
+  };
 
   return (
     <SectionCard
       title={t('results.latest')}
       trailing={result && <ResultBadge status={result.status} isStale={!isCurrent} />}>
-      <View accessible style={styles.values}>
-        <AppText variant="displayLarge" tone={tone} maxFontSizeMultiplier={1}>
-          {result ? formatMagnitude(result.torque, 'torque') : MISSING_VALUE}
-          <AppText variant="headlineMedium" tone={tone}>{` ${getUnitSymbol('torque')}`}</AppText>
-        </AppText>
-        {result && (
-          <AppText variant="headlineMedium">{formatQuantity(result.angle, 'angle')}</AppText>
-        )}
-      </View>
-      {Boolean(result?.nokReason) && (
-        <AppText variant="titleMedium" tone="error">
-          {formatOption('nokReason', result.nokReason)}
-        </AppText>
-      )}
       {result ? (
-        <ResultOrigin result={result} />
+        <ResultValues result={result} isCurrent={isCurrent} />
       ) : (
         <AppText tone="secondary">{t('results.empty')}</AppText>
       )}
       {result && isStale && <StatusBadge tone="warning" label={t('results.stale')} />}
-      {hasSyncFailed && (
-        <Notice
-          message={t('results.syncFailed')}
-          actions={[{label: t('common.tryAgain'), onPress: () => dispatch(reconnectTool())}]}
-        />
-      )}
+      {hasSyncFailed && <Notice message={t('results.syncFailed')} actions={[retryAction]} />}
     </SectionCard>
   );
 };
 
 const styles = StyleSheet.create({
+  // No lineHeight: on a nested text it would shrink the whole line.
+  unit: {fontSize: 26, letterSpacing: 0},
   values: {
     flexDirection: 'row',
     flexWrap: 'wrap',

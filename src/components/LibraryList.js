@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import ChoiceGroup from './ChoiceGroup.js';
 import DamagedFilesNotice from './DamagedFilesNotice.js';
 import EmptyState from './EmptyState.js';
 import ErrorNotice from './ErrorNotice.js';
+import FilterBar from './FilterBar.js';
 import ItemList from './ItemList.js';
 import ListRow from './ListRow.js';
 import RowAvatar from './RowAvatar.js';
@@ -87,8 +87,7 @@ const LibraryList = ({types, header, emptyMessage, getRowProps, onFilterChange})
             <>
               <SearchField label={t('library.search')} query={query} onChange={setQuery} />
               {types.length > 1 && (
-                <ChoiceGroup
-                  isLabelHidden
+                <FilterBar
                   label={t('fields.type')}
                   options={['all', ...types]}
                   getOptionLabel={option => t(`library.filters.${option}`)}

@@ -58,7 +58,13 @@ const ListRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', borderRadius: CARD_RADIUS, overflow: 'hidden'},
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
   body: {flex: 1},
   content: {
     flexDirection: 'row',

@@ -1,14 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
 import Notice from './Notice.js';
-import {formatImageName} from './UpgradeStatus.js';
+import {useFormatters} from '../hooks/useFormatters.js';
 import {selectFirmwareJob} from '../redux/slices/firmwareSlice.js';
 import {unloadFirmware} from '../redux/thunks/firmwareThunks.js';
 
 /** Says that a firmware file is loaded and waits for a tool. */
 const LoadedFirmwareNotice = () => {
-  const {t} = useTranslation();
+  const {t, formatImageName} = useFormatters();
   const dispatch = useDispatch();
   const job = useSelector(selectFirmwareJob);
 
@@ -17,7 +16,7 @@ const LoadedFirmwareNotice = () => {
       <Notice
         tone="primary"
         icon="chip"
-        title={formatImageName(t, job)}
+        title={formatImageName(job)}
         message={t('firmware.loadedHint', {model: job.targetModel})}
         onDismiss={() => dispatch(unloadFirmware())}
       />

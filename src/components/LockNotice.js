@@ -14,7 +14,7 @@ import {
 import {selectPendingWrite} from '../redux/slices/toolRecordsSlice.js';
 import {unlockTool} from '../redux/thunks/restoreThunks.js';
 
-/** Shows a running multi-slot write, or the ways out of an interrupted one or of a lock. */
+/** Shows a running multi-slot write, or the recovery actions for an interrupted one or a lock. */
 const LockNotice = ({operation}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

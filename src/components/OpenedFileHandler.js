@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Portal} from 'react-native-paper';
 import {useDispatch} from 'react-redux';
 
-import {convertToScreenError} from '../hooks/useOperation.js';
+import {convertToScreenError} from '../hooks/screenError.js';
 import DialogFrame from './dialogs/DialogFrame.js';
 import ErrorNotice from './ErrorNotice.js';
 import {showSuccessToast} from './ToastHost.js';

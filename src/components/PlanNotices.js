@@ -1,27 +1,12 @@
-import Notice from './Notice.js';
-import {useFormatters} from '../hooks/useFormatters.js';
+import CompatibilityNotices from './CompatibilityNotices.js';
 
-/** Shows a model mismatch, the `issues` that block a write, and the `warnings` that do not. */
-const PlanNotices = ({sourceModel, destinationModel, issues, warnings = []}) => {
-  const {t, formatLocatedIssue} = useFormatters();
-  const formatIssues = list => list.map(issue => formatLocatedIssue(issue)).join('\n');
-  return (
-    <>
-      {sourceModel !== destinationModel && (
-        <Notice message={t('restore.modelMismatch', {sourceModel, destinationModel})} />
-      )}
-      {issues.length > 0 && (
-        <Notice
-          tone="error"
-          title={t('restore.blocked', {model: destinationModel})}
-          message={formatIssues(issues)}
-        />
-      )}
-      {warnings.length > 0 && (
-        <Notice title={t('psets.invalid')} message={formatIssues(warnings)} />
-      )}
-    </>
-  );
-};
+const PlanNotices = ({plan: {target, toolState, issues, warnings}}) => (
+  <CompatibilityNotices
+    sourceModel={target.toolModel}
+    destinationModel={toolState.info.model}
+    issues={issues}
+    warnings={warnings}
+  />
+);
 
 export default PlanNotices;

@@ -24,6 +24,7 @@ const ProgressCard = ({title, fraction, detail, onCancel}) => {
         <ProgressBar
           aria-label={title}
           indeterminate={isIndeterminate}
+          progress={fraction}
           animatedValue={fraction}
           style={styles.bar}
         />

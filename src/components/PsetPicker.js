@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
+import CompatibilityNotices from './CompatibilityNotices.js';
 import {validatePset} from '../domain/psetValidation.js';
 import {useImportAction} from '../hooks/useImportAction.js';
 import {useOperation} from '../hooks/useOperation.js';
@@ -10,7 +11,6 @@ import ConfirmDialog from './dialogs/ConfirmDialog.js';
 import InfoDialog from './dialogs/InfoDialog.js';
 import OverwriteDialog from './dialogs/OverwriteDialog.js';
 import LibraryList from './LibraryList.js';
-import PlanNotices from './PlanNotices.js';
 import PsetDiff from './PsetDiff.js';
 import {readLibraryItem} from '../redux/thunks/libraryThunks.js';
 
@@ -19,7 +19,11 @@ const LoadDialog = ({item: {pset, toolModel}, destination, ...dialogProps}) => {
   const {slot, isActive} = destination;
   const issues = validatePset(pset, destination.rating);
   const notices = (
-    <PlanNotices sourceModel={toolModel} destinationModel={destination.model} issues={issues} />
+    <CompatibilityNotices
+      sourceModel={toolModel}
+      destinationModel={destination.model}
+      issues={issues}
+    />
   );
 
   if (issues.length > 0) {

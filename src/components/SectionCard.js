@@ -24,7 +24,7 @@ const SectionCard = ({title, trailing, children}) => {
 const styles = StyleSheet.create({
   card: {borderRadius: CARD_RADIUS, padding: SPACING.large, gap: SPACING.medium},
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small},
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, maxWidth: '100%'},
 });
 
 export default SectionCard;

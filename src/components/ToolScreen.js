@@ -1,8 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import ErrorNotice from './ErrorNotice.js';
 import Notice from './Notice.js';
 import Screen from './Screen.js';
+import {useAnnouncement} from '../hooks/useAnnouncement.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 import {joinDetails} from '../i18n/valueFormatters.js';
 import {
@@ -17,6 +19,8 @@ const ConnectionNotice = ({status}) => {
   const {t, formatError} = useFormatters();
   const dispatch = useDispatch();
   const error = useSelector(selectConnectionError);
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && status === 'reconnecting' && t('connection.lost'));
 
   if (status === 'failed') {
     return <ErrorNotice error={error} onRetry={() => dispatch(reconnectTool())} />;
@@ -35,12 +39,12 @@ const ToolScreen = screenProps => {
   const status = useSelector(selectConnectionStatus);
   const serial = useSelector(state => selectToolInfo(state)?.serial);
   const stationLabel = useSelector(state => selectStationLabel(state, serial));
-  const isLinkDown = status === 'reconnecting' || status === 'failed';
+  const isDisconnected = status === 'reconnecting' || status === 'failed';
 
   return (
     <Screen
       subtitle={joinDetails(serial, stationLabel)}
-      notice={isLinkDown && <ConnectionNotice status={status} />}
+      notice={isDisconnected && <ConnectionNotice status={status} />}
       {...screenProps}
     />
   );

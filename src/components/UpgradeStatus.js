@@ -2,23 +2,19 @@ import {useDispatch} from 'react-redux';
 
 import Notice from './Notice.js';
 import ProgressCard from './ProgressCard.js';
-import {getVersionKey} from '../domain/firmwareFile.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 import {cancelJob} from '../redux/thunks/toolWriteThunks.js';
 
-export const formatImageName = (t, {kind, version}) =>
-  `${t(`toolInfo.${getVersionKey(kind)}`)} ${version}`;
-
 /** Shows the progress or the outcome of a firmware `job`. Renders nothing while it is ready. */
 const UpgradeStatus = ({job, onDismiss}) => {
-  const {t, formatDuration, formatError} = useFormatters();
+  const {t, formatDuration, formatError, formatImageName} = useFormatters();
   const dispatch = useDispatch();
   const {state, sentBytes, sizeBytes, secondsLeft, error} = job;
 
   if (state === 'transferring') {
     return (
       <ProgressCard
-        title={t('firmware.transferring')}
+        title={t('common.transferring')}
         fraction={sentBytes / sizeBytes}
         detail={
           secondsLeft === null
@@ -37,7 +33,7 @@ const UpgradeStatus = ({job, onDismiss}) => {
       <Notice
         tone="success"
         title={t('firmware.done')}
-        message={t('firmware.doneHint', {image: formatImageName(t, job)})}
+        message={t('firmware.doneHint', {image: formatImageName(job)})}
         onDismiss={onDismiss}
       />
     );

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {TORQUE_UNITS} from './units.js';
 
-export const LANGUAGES = ['en', 'de'];
+export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'pt', 'zh', 'ja'];
 export const CALIBRATION_INTERVAL_SCHEMAS = {
   calibrationIntervalMonths: z.int().min(1).max(120),
   calibrationIntervalCycles: z.int().min(1000).max(10_000_000),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {sumValues} from './arrays.js';
 import {addMonths, formatIsoDate} from './dates.js';
 import {arePsetsEqual} from './diff.js';
 import {psetSchema, slotSchema} from './pset.js';
@@ -34,7 +35,7 @@ export const calibrationRunSchema = z.object({
 
 export const areFactorsEqual = (first, second) => Math.abs(first - second) < FACTOR_TOLERANCE;
 
-const computeMean = values => values.reduce((sum, value) => sum + value, 0) / values.length;
+const computeMean = values => sumValues(values) / values.length;
 
 const isSpreadTooWide = values =>
   (Math.max(...values) - Math.min(...values)) / computeMean(values) > MAX_SPREAD + FLOAT_TOLERANCE;
@@ -67,7 +68,7 @@ export const evaluateCalibration = (oldFactor, readings) => {
   };
 };
 
-/** Returns the draft `run` as it stands against a freshly read tool state. */
+/** Reconciles the draft `run` with a freshly read tool state. */
 export const reconcileDraft = (run, {info, psets}) => {
   const holdsOldFactor = areFactorsEqual(info.calibrationFactor, run.oldFactor);
   const holdsNewFactor =

@@ -1,10 +1,10 @@
+import {sumValues} from './arrays.js';
+
 // d2 for moving ranges of two values.
 const D2 = 1.128;
 
 export const MIN_CAPABILITY_INDEX = 1.33;
 export const MIN_SAMPLE_COUNT = 30;
-
-const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
 const computeMoments = values => {
   // Offsets from the first value stay accurate for large values, and are exactly 0 for equal ones.

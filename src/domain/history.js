@@ -42,7 +42,7 @@ const isInfoIntended = (intent, {key, newValue}) =>
     ? areFactorsEqual(intent.info[key], newValue)
     : intent.info[key] === newValue;
 
-export const countChanges = ({slotChanges, settingChanges, infoChanges}) =>
+const countChanges = ({slotChanges, settingChanges, infoChanges}) =>
   slotChanges.length + settingChanges.length + infoChanges.length;
 
 /** Splits the changes between two tool states into those that `intent` explains and the others. */
@@ -59,17 +59,32 @@ export const attributeChanges = (oldState, newState, intent) => {
 /**
  * Returns the history entries that lead from `record`, the last known state, to `toolState`. A
  * write that reached the tool just before a disconnect matches `record.writeIntent`, and so is not
- * mistaken for a change made elsewhere.
+ * mistaken for a change made elsewhere. `writeOutcome` is complete or failed when `toolState` was
+ * read on the connection of that write, and null otherwise.
  */
-export const createHistoryEntries = (record, toolState, {isWriteComplete}) => {
+export const createHistoryEntries = (record, toolState, writeOutcome) => {
   const intent = record.writeIntent ?? createWriteIntent({type: 'edit'});
-  const {ownChanges, externalChanges} = attributeChanges(record, toolState, intent);
+  const {type, sourceName} = intent;
+  const heldSlots = intent.slots.map(({slot}) => ({slot, pset: toolState.psets[slot - 1]}));
+  const isIncomplete = intent.slots.some(
+    ({pset}, index) => !arePsetsEqual(pset, heldSlots[index].pset),
+  );
+  // A value that the tool stored wrongly is still this write's doing.
+  const ownWrite = writeOutcome === 'failed' ? {...intent, slots: heldSlots} : intent;
+  const {ownChanges, externalChanges} = attributeChanges(record, toolState, ownWrite);
+
   const entries = [];
   if (countChanges(externalChanges) > 0) {
-    entries.push({type: 'external', sourceName: null, since: record.lastSeen, ...externalChanges});
+    entries.push({
+      type: 'external',
+      sourceName: null,
+      since: record.lastSeen,
+      isIncomplete: false,
+      ...externalChanges,
+    });
   }
-  if (countChanges(ownChanges) > 0 || (isWriteComplete && intent.type !== 'edit')) {
-    entries.push({type: intent.type, sourceName: intent.sourceName, since: null, ...ownChanges});
+  if (countChanges(ownChanges) > 0 || (writeOutcome === 'complete' && type !== 'edit')) {
+    entries.push({type, sourceName, since: null, isIncomplete, ...ownChanges});
   }
   return entries;
 };

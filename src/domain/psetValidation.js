@@ -148,7 +148,8 @@ export const validatePset = (pset, rating) => [
 
 const checkRatedStep = (path, step, rating) => {
   const torqueRange = getTorqueRange(rating);
-  const torqueKeys = step.type === 'torque' ? ['target', 'min', 'max'] : [];
+  // The values of an unknown step type may be torques.
+  const torqueKeys = step.type === 'angle' ? [] : ['target', 'min', 'max'];
   const monitorKeys = step.type === 'angle' && step.monitorWindow ? ['min', 'max'] : [];
   return [
     ...torqueKeys.flatMap(key => checkRange(`${path}.${key}`, step[key], torqueRange)),
@@ -160,5 +161,9 @@ const checkRatedStep = (path, step, rating) => {
 };
 
 /** Returns only the violations of `rating`: the check for a Pset that a tool has already held. */
-export const validateRatedValues = (pset, rating) =>
-  pset.steps.flatMap((step, index) => checkRatedStep(`steps.${index}`, step, rating));
+export const validateRatedValues = (pset, rating) => [
+  ...pset.steps.flatMap((step, index) => checkRatedStep(`steps.${index}`, step, rating)),
+  ...(pset.prevailing ? ['torqueMin', 'torqueMax'] : []).flatMap(key =>
+    checkRange(`prevailing.${key}`, pset.prevailing[key], {...getTorqueRange(rating), min: 0}),
+  ),
+];

@@ -52,15 +52,23 @@ export const findTargetIssues = ({slots, validation}, rating) =>
         .map(issue => ({...issue, slot})),
     );
 
+/** Returns whether recovering `pendingWrite` to `psets` leaves slots of another unfinished write. */
+const leavesForeignSlots = ({snapshot}, {toolState, target, psets}) => {
+  if (target.type === 'rollback') {
+    return snapshot.info.locked;
+  }
+  const isForeignChange = ({slot}) => !target.slots.some(write => write.slot === slot);
+  return (
+    toolState.info.locked &&
+    diffPrograms(snapshot, {psets, toolSettings: {}}).slotChanges.some(isForeignChange)
+  );
+};
+
 /**
- * Compares `target` with `toolState`. `isRecovery` marks the finish or the rollback of an
- * interrupted write, which keeps that write's snapshot.
+ * Compares `target` with `toolState`. `isRecovery` marks the finish or the rollback of this phone's
+ * `pendingWrite`, which keeps that write's snapshot.
  */
-export const planRestore = (
-  toolState,
-  target,
-  {isRecovery = false, hasPendingWrite = false} = {},
-) => {
+export const planRestore = (toolState, target, {isRecovery = false, pendingWrite = null} = {}) => {
   const psets = [...toolState.psets];
   for (const {slot, pset} of target.slots) {
     psets[slot - 1] = pset;
@@ -81,7 +89,11 @@ export const planRestore = (
       target.validation === 'rating'
         ? findTargetIssues({...target, validation: 'full'}, UNKNOWN_RATING)
         : [],
-    // A write ends by unlocking, which must not release slots that another write left half-done.
-    isBlockedByLock: toolState.info.locked && !isRecovery && (isPartial || hasPendingWrite),
+    // A write ends by unlocking, which must not release a partially written tool.
+    isBlockedByLock: toolState.info.locked && !isRecovery && (isPartial || pendingWrite !== null),
+    staysLocked:
+      isRecovery &&
+      pendingWrite !== null &&
+      leavesForeignSlots(pendingWrite, {toolState, target, psets}),
   };
 };

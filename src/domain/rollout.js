@@ -28,4 +28,6 @@ export const getComparisonStatus = plan => {
 /** A programmed or failed entry keeps its plan, which is the record of what was confirmed. */
 export const canCompareAgain = ({status}) => status !== 'programmed' && status !== 'failed';
 
+export const isLeftLocked = ({snapshotId}) => snapshotId !== null;
+
 export const filterByStatus = (entries, status) => entries.filter(entry => entry.status === status);

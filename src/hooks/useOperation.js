@@ -1,25 +1,20 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {convertToScreenError} from './screenError.js';
 import {showErrorToast, showSuccessToast} from '../components/ToastHost.js';
 import {AppError, serializeError} from '../domain/appError.js';
 
-/** Returns what a screen shows for `error`: null for a cancellation. Logs a defect. */
-export const convertToScreenError = error => {
-  if (!(error instanceof AppError)) {
-    console.error(error);
-  }
-  return error.code === 'CANCELLED' ? null : serializeError(error);
-};
+const DOUBLE_TAP_MS = 500;
 
 /**
- * Runs a screen's actions one at a time, so that a double tap starts one. Pass the result to
- * Screen, which shows the progress and the error.
+ * Runs a screen's actions one at a time: a double tap starts one, and a later action is refused
+ * with an error. Pass the result to Screen, which shows the progress and the error.
  */
 export const useOperation = () => {
   const dispatch = useDispatch();
   const isMountedRef = useRef(false);
-  const isRunningRef = useRef(false);
+  const startMsRef = useRef(null);
   const [isPending, setIsPending] = useState(false);
   const [finishedCount, setFinishedCount] = useState(0);
   const [error, setError] = useState(null);
@@ -32,10 +27,13 @@ export const useOperation = () => {
   }, []);
 
   const runOperation = useCallback(async runTask => {
-    if (isRunningRef.current) {
+    if (startMsRef.current !== null) {
+      if (Date.now() - startMsRef.current > DOUBLE_TAP_MS) {
+        setError(serializeError(new AppError('OPERATION_PENDING', 'isPending=true')));
+      }
       return;
     }
-    isRunningRef.current = true;
+    startMsRef.current = Date.now();
     setIsPending(true);
     setError(null);
     try {
@@ -47,7 +45,7 @@ export const useOperation = () => {
         showErrorToast(screenError);
       }
     }
-    isRunningRef.current = false;
+    startMsRef.current = null;
     setIsPending(false);
     setFinishedCount(count => count + 1);
   }, []);

@@ -23,7 +23,7 @@ export const useSlotActions = ({
 }) => {
   const {t} = useTranslation();
   const [menuSlot, setMenuSlot] = useState(null);
-  const [clearedSlot, setClearedSlot] = useState(null);
+  const [slotToClear, setSlotToClear] = useState(null);
   const firstEmptyIndex = psets.indexOf(null);
   const menuPset = menuSlot && psets[menuSlot - 1];
 
@@ -57,22 +57,22 @@ export const useSlotActions = ({
               label: t('psets.clear'),
               icon: 'eraser',
               tone: 'error',
-              onPress: () => setClearedSlot(menuSlot),
+              onPress: () => setSlotToClear(menuSlot),
             },
           ]}
           onDismiss={() => setMenuSlot(null)}
         />
       )}
-      {clearedSlot && (
+      {slotToClear && (
         <ConfirmDialog
-          title={t('psets.clearTitle', {slot: clearedSlot})}
+          title={t('psets.clearTitle', {slot: slotToClear})}
           message={t(
-            clearedSlot === activeSlot ? 'psets.clearActiveMessage' : 'psets.clearMessage',
-            {name: psets[clearedSlot - 1]?.name},
+            slotToClear === activeSlot ? 'psets.clearActiveMessage' : 'psets.clearMessage',
+            {name: psets[slotToClear - 1]?.name},
           )}
           confirmLabel={t('psets.clear')}
-          onConfirm={() => onClear(clearedSlot)}
-          onDismiss={() => setClearedSlot(null)}
+          onConfirm={() => onClear(slotToClear)}
+          onDismiss={() => setSlotToClear(null)}
         />
       )}
     </>

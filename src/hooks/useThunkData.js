@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {convertToScreenError} from './useOperation.js';
+import {convertToScreenError} from './screenError.js';
 
 /**
  * Dispatches `createThunk(signal)` while `isEnabled`, and again when `createThunk` or `revision`

@@ -4,6 +4,7 @@ import {computeRatio} from '../domain/calibration.js';
 import {formatIsoTimeWithOffset} from '../domain/dates.js';
 import {roundToDecimals} from '../domain/decimal.js';
 import {diffPsets} from '../domain/diff.js';
+import {isLeftLocked} from '../domain/rollout.js';
 import {QUANTITIES, convertFromNm} from '../domain/units.js';
 
 // 4 decimals keep the 0.001 Nm resolution in every unit.
@@ -19,7 +20,7 @@ const createResultsTable = ({t, units, formatOption, getUnitSymbol}) => ({
     t('csv.slot'),
     `${formatOption('stepType', 'torque')} (${getUnitSymbol('torque')})`,
     `${formatOption('stepType', 'angle')} (${getUnitSymbol('angle')})`,
-    t('csv.status'),
+    t('common.status'),
     t('csv.nokReason'),
   ],
   convertRow: ([seq, timestamp, slot, torque, angle, status, nokReason]) => [
@@ -69,7 +70,7 @@ export const createCalibrationTable = ({t, units, decimalMark, getUnitSymbol}, s
     t('toolInfo.serial'),
     t('toolInfo.model'),
     t('csv.time'),
-    t('csv.status'),
+    t('common.status'),
     t('calibration.transducerSerial'),
     t('csv.slot'),
     t('fields.name'),
@@ -158,7 +159,10 @@ export const createHistoryTable = (formatters, serial) => {
         serial,
         convertIsoTime(entry.recordedAt),
         convertIsoTime(entry.since),
-        formatOption('historyType', entry.type),
+        joinDetails(
+          formatOption('historyType', entry.type),
+          entry.isIncomplete && t('lock.unfinished'),
+        ),
         entry.sourceName,
       ];
       const changeRows = listChangeRows(formatters, entry);
@@ -182,17 +186,20 @@ export const createRolloutTable = ({t, decimalMark}, {sourceName}, recordsBySeri
     t('csv.verifiedAt'),
     t('library.types.virtual'),
   ],
-  getRows: ({serial, status, plan, snapshotId, verifiedAt}) => {
-    const isLeftLocked = snapshotId !== null;
+  getRows: entry => {
+    const {serial, status, plan, verifiedAt} = entry;
     const slotNames = plan?.slotChanges.map(({slot}) => t('psets.slot', {slot})) ?? [];
     const changedCount = status === 'programmed' ? slotNames.length : 0;
     return [
       [
         serial,
         recordsBySerial[serial]?.stationLabel,
-        joinDetails(t(`rollout.statuses.${status}`), isLeftLocked && t('rollout.statuses.locked')),
+        joinDetails(
+          t(`rollout.statuses.${status}`),
+          isLeftLocked(entry) && t('rollout.statuses.locked'),
+        ),
         // After an interrupted write the count is unknown.
-        isLeftLocked ? null : changedCount,
+        isLeftLocked(entry) ? null : changedCount,
         joinDetails(...slotNames),
         convertIsoTime(verifiedAt),
         sourceName,

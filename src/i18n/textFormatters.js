@@ -1,4 +1,5 @@
 import {MISSING_VALUE, joinDetails} from './valueFormatters.js';
+import {getVersionKey} from '../domain/firmwareFile.js';
 import {getFinalStep} from '../domain/pset.js';
 import {UNKNOWN_RATING, getSpeedRange, getTorqueRange} from '../domain/psetValidation.js';
 import {QUANTITIES, UNIT_SYMBOLS, convertRangeFromNm} from '../domain/units.js';
@@ -92,7 +93,8 @@ export const createTextFormatters = (
   const formatRating = (rating, torqueUnits = units) => {
     const formatInterval = range => {
       const {min, max, unit} = formatRange(range, torqueUnits);
-      return `${min}–${max}${unit}`;
+      // The word joiner prevents a line break after the dash.
+      return `${min}–\u2060${max}${unit}`;
     };
     return rating === UNKNOWN_RATING
       ? t('common.unknown')
@@ -132,7 +134,10 @@ export const createTextFormatters = (
     ...infoChanges.map(change => ({...change, label: t(`toolInfo.${change.key}`)})),
   ];
 
+  const formatImageName = ({kind, version}) => `${t(`toolInfo.${getVersionKey(kind)}`)} ${version}`;
+
   return {
+    formatImageName,
     formatSettingValue,
     describeValueChanges,
     describeErrorCode,

@@ -139,8 +139,7 @@ export const createRequestQueue = sendMessage => {
     if (ok) {
       request.resolve(data);
     } else {
-      const message = `op=${request.op} id=${id} failed with err=${err}`;
-      request.reject(new AppError(err, message, {refusedOp: request.op}));
+      request.reject(new AppError(err, `op=${request.op} id=${id} failed with err=${err}`));
     }
     sendDueRequests();
   };

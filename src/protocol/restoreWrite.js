@@ -13,15 +13,14 @@ const writeToolSettings = async (client, settingChanges) => {
 
 /**
  * Locks the tool, writes and reads back the changes of `plan`, and unlocks. A failure leaves the
- * tool locked. Calls `onProgress(fraction)` from the lock on, and resolves with the new tool state.
+ * tool locked. Calls `onProgress(fraction)` and resolves with the new tool state.
  */
 export const writeRestorePlan = async (client, plan, onProgress) => {
   const {toolState, target, psets, slotChanges, settingChanges} = plan;
   const slots = slotChanges.map(({slot, newPset}) => ({slot, pset: newPset}));
 
   await writeLocked(client, true);
-  onProgress(0);
-  await writeSlots(client, slots, writtenCount => onProgress(writtenCount / (slots.length + 1)));
+  await writeSlots(client, slots, writtenCount => onProgress?.(writtenCount / (slots.length + 1)));
   const toolSettings =
     settingChanges.length > 0
       ? await writeToolSettings(client, settingChanges)
@@ -29,5 +28,5 @@ export const writeRestorePlan = async (client, plan, onProgress) => {
   if (target.activeSlot && psets[target.activeSlot - 1]) {
     await writeActiveSlot(client, target.activeSlot);
   }
-  return {psets, toolSettings, info: await writeLocked(client, false)};
+  return {psets, toolSettings, info: await writeLocked(client, plan.staysLocked)};
 };

@@ -1,18 +1,17 @@
 import {parseResultRow} from '../domain/logRows.js';
 
 /**
- * Delivers each result of one tool exactly once, across connections, starting at the first
- * attachClient. Calls `onResults(results, {isLive})`, and `onSyncStatus` with syncing, current or
- * failed. Results can be missing unless the status is current.
+ * Delivers each result of one tool from `firstSeq` on exactly once, across connections. Calls
+ * `onResults(results, {isLive})`, and `onSyncStatus` with syncing, current or failed. Results can
+ * be missing unless the status is current.
  */
-export const createResultFeed = ({onResults, onSyncStatus}) => {
+export const createResultFeed = ({firstSeq, onResults, onSyncStatus}) => {
   // Every result below nextSeq has been delivered, and so have those in outOfOrderSeqs.
-  let nextSeq = null;
+  let nextSeq = firstSeq;
   let outOfOrderSeqs = new Set();
-  let highestSeq = 0;
 
   const advanceNextSeq = minimumSeq => {
-    nextSeq = Math.max(nextSeq ?? 0, minimumSeq);
+    nextSeq = Math.max(nextSeq, minimumSeq);
     while (outOfOrderSeqs.has(nextSeq)) {
       nextSeq += 1;
     }
@@ -20,27 +19,20 @@ export const createResultFeed = ({onResults, onSyncStatus}) => {
   };
 
   const deliverResults = (results, {isLive}) => {
-    const newResults = results.filter(({seq}) => seq >= (nextSeq ?? 0) && !outOfOrderSeqs.has(seq));
-    for (const {seq} of newResults) {
-      outOfOrderSeqs.add(seq);
-      highestSeq = Math.max(highestSeq, seq);
-    }
-    if (nextSeq !== null) {
-      advanceNextSeq(nextSeq);
-    }
+    const newResults = results.filter(({seq}) => seq >= nextSeq && !outOfOrderSeqs.has(seq));
     if (newResults.length > 0) {
+      newResults.forEach(({seq}) => outOfOrderSeqs.add(seq));
+      advanceNextSeq(nextSeq);
       onResults(newResults, {isLive});
     }
   };
 
   const readMissedResults = async client => {
-    const seqAfterLatestResult = highestSeq + 1;
+    const latestSeq = Math.max(0, ...outOfOrderSeqs);
     const onRows = rows => deliverResults(rows.map(parseResultRow), {isLive: false});
-    const range =
-      nextSeq === null
-        ? await client.readLogRange('results')
-        : await client.readLog({kind: 'results', fromSeq: nextSeq, onRows});
-    advanceNextSeq(Math.max(range.nextSeq, seqAfterLatestResult));
+    const range = await client.readLog({kind: 'results', fromSeq: nextSeq, onRows});
+    // Skips the results that the tool no longer holds.
+    advanceNextSeq(Math.max(range.nextSeq, latestSeq));
   };
 
   /** Subscribes to `client`. Returns the function that reads missed results from its log. */
@@ -62,6 +54,7 @@ export const createResultFeed = ({onResults, onSyncStatus}) => {
         }
         onSyncStatus('current');
       } catch {
+        isSyncDue = true;
         onSyncStatus('failed');
       }
       isSyncing = false;
@@ -69,7 +62,7 @@ export const createResultFeed = ({onResults, onSyncStatus}) => {
 
     client.addResultListener(result => {
       deliverResults([result], {isLive: true});
-      if (outOfOrderSeqs.size > 0) {
+      if (isSyncDue || outOfOrderSeqs.size > 0) {
         syncResults();
       }
     });

@@ -9,7 +9,7 @@ const STATUS_BY_BLUETOOTH_STATE = {
   unknown: 'starting',
 };
 
-// Sorting by signal strength would move rows between a look and a tap.
+// Sorting by rssi would reorder the rows on each update, and a tap could hit the wrong tool.
 const compareTools = (first, second) =>
   (first.serial ?? first.id) < (second.serial ?? second.id) ? -1 : 1;
 

@@ -36,6 +36,7 @@ export const runWithToolClient = async (toolLink, {id, serial, signal}, runTask)
 /** Owns the connection to the tool on the Dashboard, and its reconnection. */
 export const createToolSession = toolLink => {
   const clientListeners = createListenerSet();
+  const serialsByClient = new WeakMap();
   let readyClient = null;
   let sessionOptions = null;
   // The serial of the first complete connection, which every later one must report.
@@ -48,6 +49,7 @@ export const createToolSession = toolLink => {
       await prepareClient(client, info);
       throwIfAborted(signal);
       verifiedSerial = info.serial;
+      serialsByClient.set(client, info.serial);
       readyClient = client;
       onStatus({status: 'connected'});
       clientListeners.notifyListeners(client);
@@ -107,20 +109,16 @@ export const createToolSession = toolLink => {
     return readyClient;
   };
 
-  /** Resolves with the client of the first connection after that of `previousClient`. */
+  /** Resolves with the client of the next connection to the tool of `previousClient`. */
   const waitForReconnect = async (previousClient, {timeoutMs, signal}) => {
-    if (readyClient !== previousClient && readyClient.isConnected()) {
-      return readyClient;
+    const hasReconnected = readyClient !== previousClient && readyClient.isConnected();
+    const client = hasReconnected
+      ? readyClient
+      : await waitForEvent(clientListeners.addListener, {signal, timeoutMs});
+    if (serialsByClient.get(client) !== serialsByClient.get(previousClient)) {
+      throw new AppError('DISCONNECTED', `session moved to serial=${serialsByClient.get(client)}`);
     }
-    return waitForEvent((resolve, reject) => {
-      const error = new AppError('DISCONNECTED', `no reconnect within timeoutMs=${timeoutMs}`);
-      const timeoutId = setTimeout(() => reject(error), timeoutMs);
-      const removeListener = clientListeners.addListener(resolve);
-      return () => {
-        clearTimeout(timeoutId);
-        removeListener();
-      };
-    }, signal);
+    return client;
   };
 
   return {openSession, restartSession, closeSession, getClient, waitForReconnect};

@@ -1,10 +1,10 @@
+import {startForegroundTimeout} from './cancellation.js';
 import {isLinkError} from './toolSession.js';
 import {AppError} from '../domain/appError.js';
 
 const MAX_RECONNECT_COUNT = 3;
 const RECONNECT_TIMEOUT_MS = 120_000;
 const VERIFY_TIMEOUT_MS = 120_000;
-const MAX_REBOOT_COUNT = 2;
 
 /** Adds `secondsLeft`, from the rate since the first report, to the reports of one connection. */
 const addTimeEstimate = onProgress => {
@@ -46,33 +46,50 @@ export const transferImage = async (toolSession, firstClient, {image, onProgress
   }
 };
 
-// The reboot's disconnect can come before its response.
-const requestReboot = client =>
-  client.rebootTool().catch(error => {
+/** Resolves with whether the tool acknowledged; the reboot's disconnect can come before that. */
+const requestReboot = async client => {
+  try {
+    await client.rebootTool();
+    return true;
+  } catch (error) {
     if (!isLinkError(error)) {
       throw error;
     }
-    return client.closeConnection();
-  });
+    await client.closeConnection();
+    return false;
+  }
+};
 
-/** Reboots the tool, at most twice, and resolves when `isActive()` holds after a reconnect. */
-export const activateImage = async (toolSession, firstClient, {onBeforeReboot, isActive}) => {
-  const deadlineMs = Date.now() + VERIFY_TIMEOUT_MS;
-  let client = firstClient;
-  let rebootCount = 0;
+/** With `isSameVersion` the version proves nothing, so an unacknowledged reboot is repeated. */
+const rebootUntilActive = async (
+  toolSession,
+  firstClient,
+  {isSameVersion, hasNewVersion, onBeforeReboot, signal},
+) => {
+  await onBeforeReboot();
+  const isAcknowledged = await requestReboot(firstClient);
+  let client = await toolSession.waitForReconnect(firstClient, {signal});
+  if (hasNewVersion() && (isAcknowledged || !isSameVersion)) {
+    return;
+  }
+  await onBeforeReboot();
+  await requestReboot(client);
   do {
-    if (rebootCount < MAX_REBOOT_COUNT) {
-      rebootCount += 1;
-      await onBeforeReboot();
-      await requestReboot(client);
-    }
-    client = await toolSession
-      .waitForReconnect(client, {timeoutMs: deadlineMs - Date.now()})
-      .catch(() => {
-        throw new AppError(
-          'UPGRADE_UNVERIFIED',
-          `new version not reported in ${VERIFY_TIMEOUT_MS} ms`,
-        );
-      });
-  } while (!isActive());
+    client = await toolSession.waitForReconnect(client, {signal});
+  } while (!hasNewVersion());
+};
+
+/** Reboots the tool, at most twice, and resolves when `hasNewVersion()` holds after a reconnect. */
+export const activateImage = async (toolSession, client, options) => {
+  const controller = new AbortController();
+  const stopTimeout = startForegroundTimeout(() => controller.abort(), VERIFY_TIMEOUT_MS);
+  try {
+    await rebootUntilActive(toolSession, client, {...options, signal: controller.signal});
+  } catch (error) {
+    throw controller.signal.aborted
+      ? new AppError('UPGRADE_UNVERIFIED', `no new version within ${VERIFY_TIMEOUT_MS} ms`)
+      : error;
+  } finally {
+    stopTimeout();
+  }
 };

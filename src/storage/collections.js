@@ -1,3 +1,5 @@
+import {splitIntoChunks} from '../domain/arrays.js';
+
 const READ_BATCH_SIZE = 16;
 
 /**
@@ -11,8 +13,7 @@ export const readEachDocument = async (keys, readItem) => {
     damagedCount += 1;
     return null;
   };
-  for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-    const batchKeys = keys.slice(start, start + READ_BATCH_SIZE);
+  for (const batchKeys of splitIntoChunks(keys, READ_BATCH_SIZE)) {
     const batch = await Promise.all(
       batchKeys.map(key => readItem(key).catch(countDamagedDocument)),
     );

@@ -112,7 +112,7 @@ export const createDocumentStore = fileSystem => {
     /** Deletes the document, and every document whose key starts with `key/`. */
     deleteDocument: key =>
       runExclusively(key, async () => {
-        // `.old` goes first, or a kill would bring back the previous content.
+        // `.old` is deleted first, or process termination would restore the previous content.
         for (const path of [`${getFilePath(key)}.old`, getFilePath(key), getPath(key)]) {
           await fileSystem.deletePath(path);
         }

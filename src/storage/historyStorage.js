@@ -16,6 +16,7 @@ const historyEntrySchema = z.object({
   sourceName: z.string().nullable(),
   since: z.iso.datetime().nullable(),
   recordedAt: z.iso.datetime(),
+  isIncomplete: z.boolean(),
   slotChanges: z.array(
     z.object({slot: slotSchema, oldPset: psetSchema.nullable(), newPset: psetSchema.nullable()}),
   ),

@@ -3,8 +3,8 @@ import {useSelector} from 'react-redux';
 
 import AppText from '../components/AppText.js';
 import BadgeRow from '../components/BadgeRow.js';
-import ChoiceGroup from '../components/ChoiceGroup.js';
 import EmptyState from '../components/EmptyState.js';
+import FilterBar from '../components/FilterBar.js';
 import ItemList from '../components/ItemList.js';
 import ListRow from '../components/ListRow.js';
 import LogQueryStatus from '../components/LogQueryStatus.js';
@@ -70,8 +70,7 @@ const ErrorsScreen = () => {
         renderItem={errorEvent => <ErrorEventRow errorEvent={errorEvent} />}
         header={
           <>
-            <ChoiceGroup
-              isLabelHidden
+            <FilterBar
               label={t('errorEvents.severity')}
               options={[null, ...SEVERITY_TONES.keys()]}
               getOptionLabel={option =>

@@ -16,7 +16,7 @@ import ToolScreen from '../components/ToolScreen.js';
 import {useCancellableTask} from '../hooks/useCancellableTask.js';
 import {useOperation} from '../hooks/useOperation.js';
 import {selectCanWrite} from '../redux/slices/connectionSlice.js';
-import {resetTool} from '../redux/thunks/serviceThunks.js';
+import {resetTool} from '../redux/thunks/maintenanceThunks.js';
 
 const CONFIRMATION_TEXT = 'RESET';
 

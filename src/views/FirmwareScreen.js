@@ -10,7 +10,7 @@ import Notice from '../components/Notice.js';
 import ScrollContent from '../components/ScrollContent.js';
 import SectionCard from '../components/SectionCard.js';
 import ToolScreen from '../components/ToolScreen.js';
-import UpgradeStatus, {formatImageName} from '../components/UpgradeStatus.js';
+import UpgradeStatus from '../components/UpgradeStatus.js';
 import ValueRow from '../components/ValueRow.js';
 import {compareVersions, findUpgradeBlocker, getVersionKey} from '../domain/firmwareFile.js';
 import {useFormatters} from '../hooks/useFormatters.js';
@@ -21,11 +21,11 @@ import {upgradeTool} from '../redux/thunks/firmwareThunks.js';
 import {pickFirmwareFile} from '../redux/thunks/importThunks.js';
 
 const FileDetails = ({job}) => {
-  const {t, formatFileSize} = useFormatters();
+  const {t, formatFileSize, formatImageName} = useFormatters();
   return (
     <>
       {Boolean(job.fileName) && <ValueRow label={t('fields.name')} value={job.fileName} />}
-      <ValueRow label={t('firmware.version')} value={formatImageName(t, job)} />
+      <ValueRow label={t('firmware.version')} value={formatImageName(job)} />
       <ValueRow label={t('firmware.targetModel')} value={job.targetModel} />
       <ValueRow label={t('firmware.size')} value={formatFileSize(job.sizeBytes)} />
     </>
@@ -33,7 +33,7 @@ const FileDetails = ({job}) => {
 };
 
 const UpgradeStart = ({job, info, operation}) => {
-  const {t} = useFormatters();
+  const {t, formatImageName} = useFormatters();
   const canWrite = useSelector(selectCanWrite);
   const [isConfirming, setIsConfirming] = useState(false);
   const blocker = findUpgradeBlocker(job, info);
@@ -55,7 +55,7 @@ const UpgradeStart = ({job, info, operation}) => {
       />
       {isConfirming && (
         <ConfirmDialog
-          title={t('firmware.confirmTitle', {image: formatImageName(t, job)})}
+          title={t('firmware.confirmTitle', {image: formatImageName(job)})}
           message={t('firmware.confirmMessage')}
           requiredText={info.serial}
           confirmLabel={t('firmware.install')}
@@ -77,10 +77,11 @@ const FirmwareScreen = () => {
 
   return (
     <ToolScreen title={t('screens.Firmware')} operation={operation}>
-      <ScrollContent>
+      {/* The key scrolls back to the top, where the status is. */}
+      <ScrollContent key={isUpgrading}>
         {job && <UpgradeStatus job={job} />}
         <Columns>
-          <SectionCard title={t('firmware.installed')}>
+          <SectionCard title={t('common.onTool')}>
             <ValueRow label={t('toolInfo.firmwareVersion')} value={info.firmwareVersion} />
             <ValueRow label={t('toolInfo.softwareVersion')} value={info.softwareVersion} />
             <ValueRow label={t('toolInfo.batteryPct')} value={formatPercent(info.batteryPct)} />

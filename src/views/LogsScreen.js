@@ -59,7 +59,7 @@ const LogFileCard = ({logFile, operation}) => {
       </WrapRow>
       {isConfirming && (
         <ConfirmDialog
-          title={t('library.deleteOne', {name: title})}
+          title={t('common.deleteNamed', {name: title})}
           message={t('logs.deleteMessage')}
           confirmLabel={t('common.delete')}
           onConfirm={() => operation.runThunk(deleteLogFile(logFile))}

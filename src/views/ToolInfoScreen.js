@@ -10,7 +10,7 @@ import {useFormatters} from '../hooks/useFormatters.js';
 import {useToolData} from '../hooks/useToolData.js';
 import {selectToolId, selectToolInfo} from '../redux/slices/connectionSlice.js';
 import {selectLatestResult} from '../redux/slices/liveResultsSlice.js';
-import {readToolInfo} from '../redux/thunks/serviceThunks.js';
+import {readToolInfo} from '../redux/thunks/maintenanceThunks.js';
 
 const ToolInfoScreen = () => {
   const {t, formatCount, formatDate, formatDateTime, formatFactor, formatPercent, formatRating} =

@@ -161,9 +161,11 @@ it("prunes to the newest 10 snapshots, and keeps the user's backup and that of a
   const laterIds = [];
   for (let index = 0; index < 12; index++) {
     jest.advanceTimersByTime(1000);
-    laterIds.unshift(
-      (await app.runThunk(saveSnapshot(selectToolState(app.store.getState()), 'upgrade'))).id,
-    );
+    const toolState = {
+      ...selectToolState(app.store.getState()),
+      toolSettings: {headlightSeconds: index},
+    };
+    laterIds.unshift((await app.runThunk(saveSnapshot(toolState, 'upgrade'))).id);
   }
 
   expect(selectItemSummaries(app.store.getState()).map(({id}) => id)).toEqual([
@@ -171,4 +173,62 @@ it("prunes to the newest 10 snapshots, and keeps the user's backup and that of a
     snapshotId,
     backup.id,
   ]);
+});
+
+it('keeps one snapshot of repeated attempts on an unchanged tool', async () => {
+  const {tool, app} = await connectOldTool();
+  tool.addFault({op: 'setLocked', type: 'error', err: 'BUSY', count: 3});
+
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await Promise.allSettled([writeTarget(app)]);
+  }
+
+  expect(selectItemSummaries(app.store.getState())).toHaveLength(1);
+});
+
+it('keeps the pending write when the lock took effect and only its retry was refused', async () => {
+  const {tool, app} = await connectOldTool();
+  tool.addFault({op: 'setLocked', type: 'dropResponse'});
+  tool.addFault({op: 'setLocked', type: 'error', err: 'BUSY'});
+
+  await Promise.allSettled([writeTarget(app)]);
+
+  expect(selectPendingWrite(app.store.getState(), 'SP2')).toMatchObject({target: TARGET});
+});
+
+it('does not back up a locked tool', async () => {
+  const {tool, app} = await connectOldTool();
+  tool.state.info.locked = true;
+
+  await expect(app.runThunk(backUpTool())).rejects.toMatchObject({code: 'TOOL_LOCKED'});
+});
+
+describe("recovery beside another phone's unfinished write", () => {
+  const interruptWrite = async ({tool, app}, target) => {
+    tool.addFault({op: 'writePset', type: 'error', err: 'BUSY'});
+    await Promise.allSettled([writeTarget(app, target)]);
+  };
+
+  const recoverWrite = async (app, recovery) =>
+    writeTarget(app, (await app.runThunk(prepareRestore({recovery}))).target, {isRecovery: true});
+
+  it('keeps the lock after a rollback to a locked snapshot', async () => {
+    const {tool, app} = await connectOldTool();
+    tool.state.info.locked = true;
+    await interruptWrite({tool, app}, TARGET);
+
+    await recoverWrite(app, 'rollback');
+
+    expect(tool.state.info.locked).toBe(true);
+  });
+
+  it('keeps the lock after a finish that does not cover a slot changed meanwhile', async () => {
+    const {tool, app} = await connectOldTool();
+    await interruptWrite({tool, app}, {...TARGET, slots: TARGET.slots.slice(0, 2)});
+    tool.state.psets[9] = createTorquePset('Foreign', 20);
+
+    await recoverWrite(app, 'finish');
+
+    expect(tool.state.info.locked).toBe(true);
+  });
 });

@@ -1,6 +1,6 @@
 import {shareLibraryItem} from '../../src/redux/thunks/libraryThunks.js';
 import {backUpTool} from '../../src/redux/thunks/restoreThunks.js';
-import {writeWifiProfile} from '../../src/redux/thunks/serviceThunks.js';
+import {writeWifiProfile} from '../../src/redux/thunks/wifiThunks.js';
 import {createSimulatedTool} from '../fakes/simulatedTool.js';
 import {startConnectedStore} from '../support/storeDriver.js';
 

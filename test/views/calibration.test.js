@@ -8,6 +8,8 @@ import {
   createPhone,
   createTool,
   fillField,
+  leaveRange,
+  returnToRange,
   pressButton,
   renderApp,
   renderConnectedApp,
@@ -129,5 +131,27 @@ describe('due notice', () => {
     await connectToTool();
 
     expect(screen.getByText('Calibration due')).toBeOnTheScreen();
+  });
+});
+
+describe('pairing of readings', () => {
+  it('does not add a rundown again that was typed during a disconnect', async () => {
+    const {tool} = await renderCalibrationDraft([]);
+    await leaveRange(tool);
+    tool.emitResult({torque: 24.6});
+    await fillField('Rundown 1 · Tool (Nm)', '24.6');
+
+    await returnToRange(tool);
+
+    expect(screen.getByLabelText('Rundown 2 · Tool (Nm)')).toHaveDisplayValue('');
+  });
+
+  it('does not pair a rundown with a reference that was typed before it', async () => {
+    const {tool} = await renderCalibrationDraft([]);
+    await fillField('Rundown 1 · Reference (Nm)', '24.6');
+
+    await runAndAdvance(() => tool.emitResult({torque: 25.3}));
+
+    expect(screen.getByLabelText('Rundown 2 · Tool (Nm)')).toHaveDisplayValue('25.30');
   });
 });

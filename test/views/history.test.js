@@ -130,7 +130,7 @@ describe('undo', () => {
 });
 
 describe('known tools', () => {
-  it('replaces a dead tool that nobody backed up', async () => {
+  it('replaces a failed tool that has no backup', async () => {
     const deadTool = createTool({psetsBySlot: {7: createPset()}});
     const spareTool = createTool({serial: 'SP400102'});
     const services = await renderApp(createPhone([deadTool, spareTool]));

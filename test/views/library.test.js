@@ -65,7 +65,7 @@ describe('list', () => {
     expect(getListedNames()).toEqual(expectedNames);
   });
 
-  it('deletes several items after a long press and a question', async () => {
+  it('deletes several items after a long press and a confirmation', async () => {
     await renderLibrary(...['First', 'Second', 'Third'].map(createNamedFile));
     await runAndAdvance(() => fireEvent(screen.getByText('First'), 'longPress'));
     await toggleCheckbox(/Second/);

@@ -16,7 +16,7 @@ it('makes a slot active', async () => {
   expect(screen.getByRole('button', {name: /Flange/})).toHaveTextContent(/Active/);
 });
 
-it('clears a slot after a question', async () => {
+it('clears a slot after a confirmation', async () => {
   const {tool} = await renderPsetList();
   await pressButton('Actions for Pset 2');
   await pressButton('Clear');
@@ -40,4 +40,16 @@ it('opens a Pset with an unknown strategy and no steps', async () => {
   await pressButton(/Hub bolt/);
 
   expect(screen.getByText('Must be one of the available options.')).toBeOnTheScreen();
+});
+
+it('says that it did not start an action while another is pending', async () => {
+  const {tool} = await renderPsetList();
+  tool.addFault({op: 'selectPset', type: 'dropResponse'});
+  await pressButton('Actions for Pset 2');
+  await pressButton('Make active');
+
+  await pressButton('Actions for Pset 1');
+  await pressButton('Save to library');
+
+  expect(screen.getByText(/was not started/)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import {createConfigurationFile} from '../fakes/fileFixtures.js';
 import {createTorquePset} from '../fakes/psetFixtures.js';
 import {
   advanceTime,
+  confirmWrite,
   createPhone,
   createTool,
   importFile,
@@ -112,7 +113,7 @@ it('continues past tools that are out of range, incompatible, busy or disconnect
 it('names only the tool that was left locked', async () => {
   await renderFaultyLine();
 
-  expect(screen.getByText('Left locked: SP4')).toBeOnTheScreen();
+  expect(screen.getByText('Unfinished, may be locked: SP4')).toBeOnTheScreen();
 });
 
 it('finishes the failed tools on a retry', async () => {
@@ -160,4 +161,22 @@ it('continues after its screen is left', async () => {
   await advanceTime(5000);
 
   expect(tools[2].state.psets[0]).toEqual(NEW_PSETS[1]);
+});
+
+it('offers no retry for a tool that was rolled back on its Dashboard', async () => {
+  const {tools} = await renderSelection({});
+  tools[0].addFault({op: 'writePset', type: 'disconnectAfter'});
+  await compareTools();
+  await programTools();
+  for (const name of ['Back', 'Back', /SP1/, 'Roll back']) {
+    await pressButton(name);
+  }
+  await confirmWrite('SP1');
+
+  for (const name of ['Done', 'Back', 'Show']) {
+    await pressButton(name);
+  }
+
+  expect(screen.getByText('Not compared')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Retry failed tools'})).toBeNull();
 });

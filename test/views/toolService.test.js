@@ -84,6 +84,8 @@ it('shows the rated range and the present cycle count on Tool Info', async () =>
 
   await pressButton('Tool Info');
 
-  expect(screen.getByLabelText('Rated range: 8.00–40.00 Nm · 50–545 rpm')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Rated range: 8.00–\u206040.00 Nm · 50–\u2060545 rpm'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Total cycles: 3')).toBeOnTheScreen();
 });

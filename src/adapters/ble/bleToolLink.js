@@ -29,17 +29,8 @@ const getConnectErrorCode = ({iosErrorCode, attErrorCode}, managerState) => {
   return managerState === State.PoweredOff ? 'BLUETOOTH_OFF' : 'CONNECT_FAILED';
 };
 
-/** Runs waitForEvent with a timeout, whose error names `description`. */
-const waitForPrecondition = (description, signal, subscribe) =>
-  waitForEvent((resolve, reject) => {
-    const error = new Error(`no ${description} within ${PRECONDITION_TIMEOUT_MS} ms`);
-    const timeoutId = setTimeout(() => reject(error), PRECONDITION_TIMEOUT_MS);
-    const unsubscribe = subscribe(resolve, reject);
-    return () => {
-      clearTimeout(timeoutId);
-      unsubscribe();
-    };
-  }, signal);
+const waitForPrecondition = (signal, subscribe) =>
+  waitForEvent(subscribe, {signal, timeoutMs: PRECONDITION_TIMEOUT_MS});
 
 /** Creates the ToolLink of docs/architecture.md on react-native-ble-plx. */
 export const createBleToolLink = () => {
@@ -75,11 +66,7 @@ export const createBleToolLink = () => {
   // iOS gives a second caller the same link, on which the frames of two clients would interleave.
   const lockId = async (id, signal) => {
     while (lockedIds.has(id)) {
-      await waitForPrecondition(
-        'end of the previous connection',
-        signal,
-        unlockListeners.addListener,
-      );
+      await waitForPrecondition(signal, unlockListeners.addListener);
     }
     lockedIds.add(id);
   };
@@ -91,7 +78,7 @@ export const createBleToolLink = () => {
 
   // A new iOS manager starts in the state Unknown, in which every operation fails.
   const waitForPoweredOn = signal =>
-    waitForPrecondition('known Bluetooth state', signal, (resolve, reject) =>
+    waitForPrecondition(signal, (resolve, reject) =>
       addStateListener(state => {
         if (state === 'on') {
           resolve();
@@ -102,7 +89,7 @@ export const createBleToolLink = () => {
     );
 
   const waitForAdvertisement = (id, signal) =>
-    waitForPrecondition('advertisement', signal, (resolve, reject) =>
+    waitForPrecondition(signal, (resolve, reject) =>
       startScan({
         onAdvertisement: advertisement => advertisement.id === id && resolve(),
         onError: reject,

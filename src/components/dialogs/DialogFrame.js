@@ -1,11 +1,21 @@
+import {useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {Modal, useTheme} from 'react-native-paper';
 
+import {DialogHostContext} from './DialogHost.js';
 import {CARD_RADIUS, SPACING} from '../../assets/theme.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import WrapRow from '../WrapRow.js';
+
+const MIN_HEIGHT_FOR_FIXED_BUTTONS = 500;
 
 /**
  * A dialog with a Cancel button. `action` holds the props of its second AppButton. A virtualized
@@ -14,6 +24,19 @@ import WrapRow from '../WrapRow.js';
 const DialogFrame = ({title, action, list, dismissLabel, onDismiss, children}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {height} = useWindowDimensions();
+  // In a short window, the keyboard and fixed buttons would leave no room for an input.
+  const areButtonsFixed = height >= MIN_HEIGHT_FOR_FIXED_BUTTONS || list !== undefined;
+  const registerDialog = useContext(DialogHostContext);
+
+  useEffect(() => registerDialog(), [registerDialog]);
+
+  const buttons = (
+    <WrapRow>
+      <AppButton label={dismissLabel ?? t('common.cancel')} tone="secondary" onPress={onDismiss} />
+      {action && <AppButton isFilled {...action} />}
+    </WrapRow>
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -37,18 +60,12 @@ const DialogFrame = ({title, action, list, dismissLabel, onDismiss, children}) =
                 {title}
               </AppText>
               {children}
+              {!areButtonsFixed && buttons}
             </ScrollView>
             {list}
-            <View style={[styles.buttons, {borderColor: colors.outlineVariant}]}>
-              <WrapRow>
-                <AppButton
-                  label={dismissLabel ?? t('common.cancel')}
-                  tone="secondary"
-                  onPress={onDismiss}
-                />
-                {action && <AppButton isFilled {...action} />}
-              </WrapRow>
-            </View>
+            {areButtonsFixed && (
+              <View style={[styles.buttons, {borderColor: colors.outlineVariant}]}>{buttons}</View>
+            )}
           </View>
         </Modal>
       </View>

@@ -3,7 +3,7 @@ import {get, useController} from 'react-hook-form';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import ChoiceGroup from '../ChoiceGroup.js';
 import FieldError from '../FieldError.js';
-import {useEditor} from './useDraftIssues.js';
+import {useEditor} from './useEditor.js';
 
 /** The choice at `path` among `options` of the enum `group`. `onChange` replaces the plain update. */
 const DraftChoice = ({path, label, group, options, draft, getIssue, onChange}) => {

@@ -7,7 +7,8 @@ import AppText from '../AppText.js';
 import SectionCard from '../SectionCard.js';
 import TextField from '../TextField.js';
 import DraftChoice from './DraftChoice.js';
-import {useDraftIssues, useEditor} from './useDraftIssues.js';
+import {useDraftIssues} from './useDraftIssues.js';
+import {useEditor} from './useEditor.js';
 
 const GeneralCard = ({onChangeStrategy, onChangeUnits, children}) => {
   const {t, formatIssue, formatLabelled, formatRating} = useFormatters();

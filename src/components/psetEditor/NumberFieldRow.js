@@ -8,7 +8,7 @@ import {useFormatters} from '../../hooks/useFormatters.js';
 import FieldError from '../FieldError.js';
 import QuantityField from '../QuantityField.js';
 import WrapRow from '../WrapRow.js';
-import {useEditor} from './useDraftIssues.js';
+import {useEditor} from './useEditor.js';
 
 const DraftField = ({path, value, ...fieldProps}) => {
   const {formatFieldPath} = useFormatters();

@@ -1,11 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useForm, useFormState} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import IssueNotice from './IssueNotice.js';
 import PsetFields from './PsetFields.js';
-import {EditorContext} from './useDraftIssues.js';
+import {EditorContext} from './useEditor.js';
 import {arePsetsEqual} from '../../domain/diff.js';
 import {createPsetDraft, resolvePsetDraft} from '../../domain/psetDraft.js';
 import {validatePset} from '../../domain/psetValidation.js';
@@ -16,7 +16,8 @@ import OverwriteDialog from '../dialogs/OverwriteDialog.js';
 
 /** A choice cannot take the focus, so a text input next to it scrolls it into view. */
 const getFocusPath = ({path, range}) => {
-  if (range) {
+  const isNumberField = range !== undefined;
+  if (isNumberField) {
     return path;
   }
   return path.startsWith('steps.') ? path.replace(/\w+$/, 'min') : 'name';
@@ -44,6 +45,7 @@ const PsetEditor = ({
 }) => {
   const {t, units} = useFormatters();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const operation = useOperation();
   const form = useForm({defaultValues: createPsetDraft(pset, units)});
   const [blockingPath, setBlockingPath] = useState(null);
@@ -52,12 +54,12 @@ const PsetEditor = ({
   const [unconfirmedPset, setUnconfirmedPset] = useState(null);
   const context = useMemo(() => ({form, rating, isSubmitted}), [form, rating, isSubmitted]);
 
-  // Runs after the render that lifts the discard guard.
+  // Runs after the render that disables DiscardGuard.
   useEffect(() => {
-    if (isSaved) {
+    if (isSaved && isFocused) {
       navigation.goBack();
     }
-  }, [isSaved, navigation]);
+  }, [isSaved, isFocused, navigation]);
 
   const savePset = newPset =>
     operation.runOperation(async () => {

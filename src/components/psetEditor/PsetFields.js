@@ -22,7 +22,7 @@ import GeneralCard from './GeneralCard.js';
 import PrevailingCard from './PrevailingCard.js';
 import StepCard from './StepCard.js';
 import StepOrderRow from './StepOrderRow.js';
-import {useEditor} from './useDraftIssues.js';
+import {useEditor} from './useEditor.js';
 
 // Without a threshold the list's pan gesture takes every touch, and the form cannot scroll.
 const DRAG_ACTIVATION_DISTANCE = 20;
@@ -40,6 +40,8 @@ const PsetFields = ({children}) => {
   } = useFieldArray({control: form.control, name: 'steps'});
   const strategy = useWatch({control: form.control, name: 'strategy'});
   const [pendingRemoval, setPendingRemoval] = useState(null);
+  // Part of each row's key, because the list resets its drag offsets only when a key changes.
+  const [dropCount, setDropCount] = useState(0);
   const stepCount = steps.length;
   const isReorderable = !hasFixedSteps(strategy) && stepCount > 1;
 
@@ -72,6 +74,8 @@ const PsetFields = ({children}) => {
       update(index, createStepDraft(type, form.getValues(`steps.${index}.direction`))),
     [form, update],
   );
+
+  const finishDrag = ({from, to}) => (from === to ? setDropCount(dropCount + 1) : move(from, to));
 
   const header = (
     <View style={styles.section}>
@@ -116,18 +120,18 @@ const PsetFields = ({children}) => {
   return (
     <>
       <DraggableFlatList
-        data={isReorderable ? steps : []}
-        keyExtractor={step => step.id}
+        data={isReorderable ? steps.map(({id}, index) => ({key: `${id}:${dropCount}`, index})) : []}
+        keyExtractor={row => row.key}
         renderItem={({item, drag, isActive}) => (
           <StepOrderRow
-            index={steps.indexOf(item)}
+            index={item.index}
             stepCount={stepCount}
             isDragging={isActive}
             onDragStart={drag}
             onMove={move}
           />
         )}
-        onDragEnd={({from, to}) => from !== to && move(from, to)}
+        onDragEnd={finishDrag}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.fill}

@@ -9,7 +9,10 @@ import {joinDetails} from '../../i18n/valueFormatters.js';
 import AppIcon from '../AppIcon.js';
 import AppIconButton from '../AppIconButton.js';
 import AppText from '../AppText.js';
-import {useEditor} from './useDraftIssues.js';
+import {useEditor} from './useEditor.js';
+
+// A scroll that starts on the handle must not start a drag.
+const DRAG_DELAY_MS = 150;
 
 /** A one-line handle of a step; its card is too tall to drag on a phone. */
 const StepOrderRow = ({index, stepCount, isDragging, onDragStart, onMove}) => {
@@ -34,7 +37,8 @@ const StepOrderRow = ({index, stepCount, isDragging, onDragStart, onMove}) => {
         role="button"
         aria-label={t('editor.dragStep', {number})}
         aria-selected={isDragging}
-        onPressIn={onDragStart}
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={onDragStart}
         style={styles.handle}>
         <AppIcon icon="drag" size={28} />
       </Pressable>

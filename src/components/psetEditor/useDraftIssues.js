@@ -1,13 +1,8 @@
-import {createContext, useContext} from 'react';
 import {get, useWatch} from 'react-hook-form';
 
+import {useEditor} from './useEditor.js';
 import {isBlankField, resolvePsetDraft} from '../../domain/psetDraft.js';
 import {validatePset} from '../../domain/psetValidation.js';
-
-/** Holds `{form, rating, isSubmitted}`. It does not change on a keystroke, as FormProvider can. */
-export const EditorContext = createContext(null);
-
-export const useEditor = () => useContext(EditorContext);
 
 /**
  * Returns the draft and `getIssue(path)`. The caller re-renders only when one of `watchedPaths`

@@ -1,6 +1,8 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 import {libraryItemSaved} from './librarySlice.js';
+import {toolRecordSaved} from './toolRecordsSlice.js';
+import {createRolloutEntry} from '../../domain/rollout.js';
 
 const slice = createSlice({
   name: 'rollout',
@@ -20,9 +22,17 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(libraryItemSaved, (rollout, {payload: summary}) =>
-      rollout?.itemId === summary.id ? {...rollout, isOutdated: true} : rollout,
-    ),
+    builder
+      .addCase(libraryItemSaved, (rollout, {payload: summary}) =>
+        rollout?.itemId === summary.id ? {...rollout, isOutdated: true} : rollout,
+      )
+      .addCase(toolRecordSaved, (rollout, {payload: {info, pendingWrite}}) => {
+        const entry = rollout?.entries.find(({serial}) => serial === info.serial);
+        // The user has resolved the write on the tool's Dashboard, and a retry must not reverse that.
+        if (entry?.snapshotId && !rollout.pass && entry.snapshotId !== pendingWrite?.snapshotId) {
+          Object.assign(entry, createRolloutEntry(entry));
+        }
+      }),
 });
 
 export const {rolloutCreated, rolloutClosed, rolloutPassChanged, rolloutEntryChanged} =

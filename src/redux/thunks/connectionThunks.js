@@ -25,7 +25,9 @@ const storeResults =
     const getTimeMs = ({timestamp}) =>
       isLive ? Date.now() : (timestamp - clockOffsetSeconds) * 1000;
     dispatch(
-      resultsReceived(results.map(result => ({...result, occurredAtMs: getTimeMs(result)}))),
+      resultsReceived(
+        results.map(result => ({...result, isLive, occurredAtMs: getTimeMs(result)})),
+      ),
     );
   };
 
@@ -37,14 +39,19 @@ export const openToolSession =
     const isCurrentSession = () => selectSessionId(getState()) === sessionId;
     const dispatchInSession = action => isCurrentSession() && dispatch(action);
 
-    const resultFeed = createResultFeed({
-      onResults: (results, options) => dispatchInSession(storeResults(results, options)),
-      onSyncStatus: syncStatus => dispatchInSession(syncStatusChanged(syncStatus)),
-    });
+    let resultFeed = null;
+
+    const startResultFeed = async client =>
+      createResultFeed({
+        firstSeq: (await client.readLogRange('results')).nextSeq,
+        onResults: (results, options) => dispatchInSession(storeResults(results, options)),
+        onSyncStatus: syncStatus => dispatchInSession(syncStatusChanged(syncStatus)),
+      });
 
     const prepareClient = async client => {
       client.addStatusListener(status => dispatch(toolStatusReceived(status)));
       client.addErrorEventListener(errorEvent => dispatch(errorEventReceived(errorEvent)));
+      resultFeed ??= await startResultFeed(client);
       await dispatch(refreshToolState(client));
       const syncResults = resultFeed.attachClient(client);
       // Both platforms can suspend timers and notifications while the app is in the background.

@@ -1,4 +1,5 @@
 import {AppError} from '../../domain/appError.js';
+import {splitIntoChunks} from '../../domain/arrays.js';
 import {exportCsv} from '../../storage/fileExchange.js';
 import {readLogPages} from '../../storage/logStorage.js';
 
@@ -8,8 +9,8 @@ const PAGE_SIZE = 10;
 /** Shares `items` as CSV. `table` is from csvTables.js. */
 export const shareTable = (table, items) => (dispatch, getState, services) =>
   exportCsv(services, table, async appendItems => {
-    for (let start = 0; start < items.length; start += PAGE_SIZE) {
-      await appendItems(items.slice(start, start + PAGE_SIZE));
+    for (const page of splitIntoChunks(items, PAGE_SIZE)) {
+      await appendItems(page);
     }
   });
 

@@ -61,13 +61,15 @@ const installImage =
     });
 
     const intent = {type: 'upgrade', sourceName: job.fileName, info: {[versionKey]: version}};
+    const isSameVersion = toolState.info[versionKey] === version;
     await activateImage(toolSession, client, {
       // Each reconnect reads the tool and consumes the intent.
       onBeforeReboot: () => dispatch(recordWriteIntent(toolState.info.serial, intent)),
-      isActive: () => selectToolInfo(getState())[versionKey] === version,
+      isSameVersion,
+      hasNewVersion: () => selectToolInfo(getState())[versionKey] === version,
     });
     // Installing the same version leaves no difference from which the history would get an entry.
-    if (toolState.info[versionKey] === version) {
+    if (isSameVersion) {
       await dispatch(runRecordedWrite(intent, () => ({})));
     }
   };

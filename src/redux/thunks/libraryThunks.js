@@ -2,6 +2,7 @@ import {v4 as createUuid} from 'uuid';
 
 import {AppError, serializeError} from '../../domain/appError.js';
 import {getIsoDateTime} from '../../domain/dates.js';
+import {diffPrograms, hasChanges} from '../../domain/diff.js';
 import {serializeLibraryItem} from '../../domain/libraryFile.js';
 import {
   createBackupContent,
@@ -114,20 +115,28 @@ export const shareLibraryItem = id => async (dispatch, getState, services) => {
   });
 };
 
-/** Saves `toolState` before a write of the history type `snapshotCause`, and prunes old snapshots. */
+/**
+ * Saves `toolState` before a write of the history type `snapshotCause`, and prunes old snapshots.
+ * It replaces an equal predecessor, so that repeated attempts do not push out earlier states.
+ */
 export const saveSnapshot = (toolState, snapshotCause) => async (dispatch, getState) => {
   const {serial} = toolState.info;
+  const earlierIds = selectItemSummaries(getState())
+    .filter(({type, toolSerial}) => type === 'snapshot' && toolSerial === serial)
+    .map(({id}) => id);
   const snapshot = await dispatch(
     addLibraryItem({...createBackupContent(toolState), type: 'snapshot', snapshotCause}),
   );
-  const expiredIds = selectItemSummaries(getState())
-    .filter(
-      ({id, type, toolSerial}) =>
-        type === 'snapshot' && toolSerial === serial && id !== snapshot.id,
-    )
-    .slice(MAX_SNAPSHOTS_PER_TOOL - 1)
-    .map(({id}) => id)
-    .filter(id => id !== selectPendingWrite(getState(), serial)?.snapshotId);
-  await dispatch(deleteLibraryItems(expiredIds));
+
+  const predecessor = earlierIds.length > 0 && (await dispatch(readLibraryItem(earlierIds[0])));
+  const distinctIds =
+    predecessor && !hasChanges(diffPrograms(predecessor, snapshot))
+      ? earlierIds.slice(1)
+      : earlierIds;
+  const keptIds = [
+    ...distinctIds.slice(0, MAX_SNAPSHOTS_PER_TOOL - 1),
+    selectPendingWrite(getState(), serial)?.snapshotId,
+  ];
+  await dispatch(deleteLibraryItems(earlierIds.filter(id => !keptIds.includes(id))));
   return snapshot;
 };

@@ -12,13 +12,20 @@ import {filterHistoryBySlot} from '../../domain/history.js';
 import {createBackupContent} from '../../domain/libraryItem.js';
 import {createRollbackTarget, createUndoTarget, planRestore} from '../../domain/restorePlan.js';
 import {writeRestorePlan} from '../../protocol/restoreWrite.js';
-import {writeLocked} from '../../protocol/verifiedWrites.js';
+import {isLinkError} from '../../protocol/toolSession.js';
+import {readToolState, writeLocked} from '../../protocol/verifiedWrites.js';
 import {readHistoryEntry} from '../../storage/historyStorage.js';
 import {restoreProgressed, toolStateRead} from '../slices/connectionSlice.js';
 import {selectPendingWrite} from '../slices/toolRecordsSlice.js';
 
-export const backUpTool = () => async dispatch =>
-  dispatch(addLibraryItem(createBackupContent(await dispatch(readConnectedTool()))));
+/** Refuses a locked tool, which may be half-programmed; a clone of it would not be locked. */
+export const backUpTool = () => async dispatch => {
+  const toolState = await dispatch(readConnectedTool());
+  if (toolState.info.locked) {
+    throw new AppError('TOOL_LOCKED', `serial=${toolState.info.serial} has locked=true`);
+  }
+  return dispatch(addLibraryItem(createBackupContent(toolState)));
+};
 
 /**
  * Reads the connected tool afresh. Resolves with the library `{item}`, or with the `{target}` that
@@ -48,6 +55,13 @@ const assertPlanIsWritable = ({toolState, issues: [issue], isBlockedByLock}) => 
   }
 };
 
+/** Resolves with true when the tool is unlocked and still holds `snapshot`, as after a refused lock. */
+const isToolUntouched = (client, snapshot) =>
+  readToolState(client).then(
+    toolState => !toolState.info.locked && !hasChanges(diffPrograms(snapshot, toolState)),
+    () => false,
+  );
+
 /**
  * Writes `plan`, which must come from a read on the same `client`. The snapshot and the target are
  * stored first, so that an interrupted write can be finished or rolled back after a restart.
@@ -65,19 +79,14 @@ export const applyRestorePlan =
       );
     }
     await dispatch(recordWriteIntent(serial, target));
-    let hasLocked = false;
-    const newToolState = await writeRestorePlan(client, plan, fraction => {
-      hasLocked = true;
-      onProgress?.(fraction);
-    }).catch(async error => {
-      // A tool that refused the lock is unchanged, so there is nothing to finish or roll back.
-      if (!isRecovery && !hasLocked && error.params?.refusedOp === 'setLocked') {
+    const newToolState = await writeRestorePlan(client, plan, onProgress).catch(async error => {
+      if (!isRecovery && !isLinkError(error) && (await isToolUntouched(client, toolState))) {
         await dispatch(clearPendingWrite(serial));
       }
       throw error;
     });
     onWritten?.(newToolState);
-    await dispatch(recordToolState(newToolState, {isWriteComplete: true}));
+    await dispatch(recordToolState(newToolState, 'complete'));
     await dispatch(clearPendingWrite(serial));
   };
 
@@ -95,8 +104,8 @@ export const restoreTool = reviewedPlan => (dispatch, getState) =>
       ) {
         throw new AppError('TOOL_CHANGED', `serial=${serial} differs from the reviewed state`);
       }
-      const hasPendingWrite = selectPendingWrite(getState(), serial) !== null;
-      const plan = planRestore(toolState, target, {isRecovery, hasPendingWrite});
+      const pendingWrite = selectPendingWrite(getState(), serial);
+      const plan = planRestore(toolState, target, {isRecovery, pendingWrite});
       const onWritten = newToolState => dispatch(toolStateRead(newToolState));
       await dispatch(applyRestorePlan(client, plan, {onProgress, onWritten}));
     }),

@@ -2,7 +2,7 @@ import {readLibraryItem} from './libraryThunks.js';
 import {applyRestorePlan} from './restoreThunks.js';
 import {recordToolState} from './toolRecordThunks.js';
 import {runCancellableJob} from './toolWriteThunks.js';
-import {serializeError} from '../../domain/appError.js';
+import {AppError, serializeError} from '../../domain/appError.js';
 import {getIsoDateTime} from '../../domain/dates.js';
 import {hasChanges} from '../../domain/diff.js';
 import {attributeChanges, createWriteIntent} from '../../domain/history.js';
@@ -10,6 +10,7 @@ import {createRestoreTarget, planRestore} from '../../domain/restorePlan.js';
 import {canCompareAgain, createRolloutEntry, getComparisonStatus} from '../../domain/rollout.js';
 import {runWithToolClient} from '../../protocol/toolSession.js';
 import {readProgram} from '../../protocol/verifiedWrites.js';
+import {selectIsWriting} from '../slices/connectionSlice.js';
 import {
   rolloutCreated,
   rolloutEntryChanged,
@@ -23,7 +24,8 @@ const visitTool =
   ({id, serial}, runTask) =>
   (dispatch, getState, {toolLink, device}) =>
     runWithToolClient(toolLink, {id, serial}, async (client, info) => {
-      client.waitForDisconnect().then(device.addForegroundListener(client.restartTimeouts));
+      const removeForegroundListener = device.addForegroundListener(client.restartTimeouts);
+      client.waitForDisconnect().then(removeForegroundListener);
       const toolState = {info, ...(await readProgram(client))};
       await dispatch(recordToolState(toolState));
       return runTask(client, toolState);
@@ -80,7 +82,10 @@ const programEntry = entry => async (dispatch, getState) => {
     if (toolState.info.locked && !isRecovery) {
       return {status: 'locked'};
     }
-    await dispatch(applyRestorePlan(client, planRestore(toolState, target, {isRecovery})));
+    const pendingWrite = selectPendingWrite(getState(), entry.serial);
+    await dispatch(
+      applyRestorePlan(client, planRestore(toolState, target, {isRecovery, pendingWrite})),
+    );
     return {status: 'programmed', snapshotId: null, verifiedAt: getIsoDateTime()};
   };
 
@@ -104,11 +109,14 @@ export const compareRolloutTools = () => (dispatch, getState) =>
 /** Replaces the present rollout with one of the library item `itemId` to `tools` ({id, serial}). */
 export const createRollout =
   ({itemId, tools, clearsEmptySlots}) =>
-  async dispatch => {
+  async (dispatch, getState) => {
     const target = createRestoreTarget(await dispatch(readLibraryItem(itemId)), {
       type: 'rollout',
       clearsEmptySlots,
     });
+    if (selectIsWriting(getState())) {
+      throw new AppError('WRITE_IN_PROGRESS', `itemId=${itemId} would replace a running rollout`);
+    }
     dispatch(rolloutCreated({itemId, target, entries: tools.map(createRolloutEntry)}));
   };
 

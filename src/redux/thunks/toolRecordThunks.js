@@ -55,17 +55,17 @@ export const clearPendingWrite = serial =>
   saveOptionalRecord(changeToolRecord(serial, {pendingWrite: null}));
 
 /**
- * Makes `toolState` the last known state, adds its differences to the history, and settles any
- * calibration draft against it.
+ * Makes `toolState` the last known state, adds its differences to the history, and reconciles any
+ * calibration draft against it. `writeOutcome` is that of createHistoryEntries.
  */
 export const recordToolState =
-  (toolState, {isWriteComplete = false} = {}) =>
+  (toolState, writeOutcome = null) =>
   async (dispatch, getState, {documentStore}) => {
     const {serial} = toolState.info;
     const recordedAt = getIsoDateTime();
 
     const getNewRecord = async record => {
-      const entries = record ? createHistoryEntries(record, toolState, {isWriteComplete}) : [];
+      const entries = record ? createHistoryEntries(record, toolState, writeOutcome) : [];
       for (const entry of entries) {
         await writeHistoryEntry(documentStore, serial, {...entry, id: createUuid(), recordedAt});
       }

@@ -11,10 +11,10 @@ import {
 } from '../slices/connectionSlice.js';
 
 /** Reads the connected tool into the store and its record. Resolves with the tool state. */
-export const refreshToolState = client => async dispatch => {
+export const refreshToolState = (client, writeOutcome) => async dispatch => {
   const toolState = await readToolState(client);
   dispatch(toolStateRead(toolState));
-  await dispatch(recordToolState(toolState));
+  await dispatch(recordToolState(toolState, writeOutcome));
   return toolState;
 };
 
@@ -70,7 +70,7 @@ export const writeToTool =
         } catch (error) {
           await (error.code === 'TIMEOUT'
             ? client.closeConnection()
-            : dispatch(refreshToolState(client)).catch(client.closeConnection));
+            : dispatch(refreshToolState(client, 'failed')).catch(client.closeConnection));
           throw error;
         }
       }),
@@ -83,5 +83,5 @@ export const writeToTool =
 export const runRecordedWrite = (intent, runWrite) => async (dispatch, getState) => {
   await dispatch(recordWriteIntent(selectToolInfo(getState()).serial, intent));
   dispatch(toolStateRead(await runWrite()));
-  await dispatch(recordToolState(selectToolState(getState()), {isWriteComplete: true}));
+  await dispatch(recordToolState(selectToolState(getState()), 'complete'));
 };

@@ -52,8 +52,9 @@ const CalibrationScreen = ({route}) => {
   const info = useSelector(state =>
     selectIsSessionTool(state, serial) ? selectToolInfo(state) : null,
   );
-  // A reconnect can settle a draft, as an operation can.
-  const revision = `${useSelector(selectCanWrite)}:${operation.finishedCount}`;
+  const canWrite = useSelector(selectCanWrite);
+  // A reconnect can reconcile a draft, as an operation can.
+  const revision = `${canWrite}:${operation.finishedCount}`;
   const query = useThunkData(
     useCallback(() => listCalibrationRuns(serial), [serial]),
     {revision},

@@ -2,15 +2,17 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {resolveNumberField} from '../../domain/psetDraft.js';
-import {convertToScreenError} from '../../hooks/useOperation.js';
-import {selectAreResultsStale, selectRecentResults} from '../../redux/slices/liveResultsSlice.js';
+import {convertToScreenError} from '../../hooks/screenError.js';
+import {selectRecentResults} from '../../redux/slices/liveResultsSlice.js';
 import {saveCalibrationEntries} from '../../redux/thunks/calibrationThunks.js';
 
-/** Puts each of `torques` into the next row whose tool reading is blank. */
+/** Puts each of `torques` into the next blank row; a typed reference belongs to an earlier rundown. */
 const fillToolReadings = (rows, torques) => {
   const remainingTorques = [...torques];
   return rows.map(row =>
-    row.tool === '' && remainingTorques.length > 0 ? {...row, tool: remainingTorques.shift()} : row,
+    row.tool === '' && row.reference === '' && remainingTorques.length > 0
+      ? {...row, tool: remainingTorques.shift()}
+      : row,
   );
 };
 
@@ -21,7 +23,6 @@ const fillToolReadings = (rows, torques) => {
 export const useCalibrationEntries = (draft, units) => {
   const dispatch = useDispatch();
   const results = useSelector(selectRecentResults);
-  const areResultsStale = useSelector(selectAreResultsStale);
   const [rows, setRows] = useState(() =>
     draft.readings.map(({tool, reference}) => ({tool: tool ?? '', reference: reference ?? ''})),
   );
@@ -29,18 +30,17 @@ export const useCalibrationEntries = (draft, units) => {
   const [saveError, setSaveError] = useState(null);
   const lastSeqRef = useRef(results[0]?.seq ?? 0);
 
-  // Waits while results are stale, so that missed ones fill their rows in order.
+  // A result that was read from the log afterwards is skipped: the user may have typed it already.
   useEffect(() => {
-    const newResults = results.filter(result => result.seq > lastSeqRef.current);
-    if (!areResultsStale && newResults.length > 0) {
-      lastSeqRef.current = newResults[0].seq;
-      const torques = newResults
-        .filter(result => result.slot === draft.slot)
-        .map(result => result.torque)
-        .reverse();
+    const torques = results
+      .filter(({seq, slot, isLive}) => seq > lastSeqRef.current && slot === draft.slot && isLive)
+      .map(result => result.torque)
+      .reverse();
+    lastSeqRef.current = results[0]?.seq ?? 0;
+    if (torques.length > 0) {
       setRows(currentRows => fillToolReadings(currentRows, torques));
     }
-  }, [results, areResultsStale, draft.slot]);
+  }, [results, draft.slot]);
 
   const entries = useMemo(() => {
     const resolveTorque = field => resolveNumberField(field, 'torque', units);

@@ -15,7 +15,7 @@ import {selectFirmwareJob} from '../../redux/slices/firmwareSlice.js';
 import {selectHasRecordSaveFailed, selectToolRecord} from '../../redux/slices/toolRecordsSlice.js';
 import {unloadFirmware} from '../../redux/thunks/firmwareThunks.js';
 import {readToolStats} from '../../redux/thunks/logThunks.js';
-import {setToolClock} from '../../redux/thunks/serviceThunks.js';
+import {setToolClock} from '../../redux/thunks/maintenanceThunks.js';
 
 const UpgradeNotice = () => {
   const dispatch = useDispatch();

@@ -45,9 +45,15 @@ const KnownToolScreen = ({route, navigation}) => {
     />
   );
 
+  // A locked tool may be half-programmed, so only the state before the write can be backed up.
+  const backupState = pendingWrite?.snapshot ?? record;
+
   const saveBackup = () =>
     operation.runThunk(
-      addLibraryItem({...createBackupContent(record, Date.parse(lastSeen)), createdAt: lastSeen}),
+      addLibraryItem({
+        ...createBackupContent(backupState, Date.parse(lastSeen)),
+        createdAt: lastSeen,
+      }),
       t('restore.backedUp'),
     );
 
@@ -75,10 +81,14 @@ const KnownToolScreen = ({route, navigation}) => {
         </SectionCard>
         <TileGrid serial={serial} routeNames={ROUTE_NAMES} />
         <SectionCard title={t('knownTools.replaceTitle')}>
-          <AppText tone="secondary">{t('knownTools.replaceHint')}</AppText>
+          <AppText tone="secondary">
+            {pendingWrite ? t('knownTools.replaceSnapshotHint') : t('knownTools.replaceHint')}
+          </AppText>
+          {backupState.info.locked && <Notice message={t('errors.TOOL_LOCKED')} />}
           <AppButton
             icon="content-save-outline"
             label={t('knownTools.saveBackup')}
+            disabled={backupState.info.locked}
             onPress={saveBackup}
           />
         </SectionCard>

@@ -77,7 +77,7 @@ const LibraryScreen = ({navigation}) => {
       <ItemMenu
         summary={menuSummary}
         operation={operation}
-        onDelete={({id, name}) => setDeletion({ids: [id], title: t('library.deleteOne', {name})})}
+        onDelete={({id, name}) => setDeletion({ids: [id], title: t('common.deleteNamed', {name})})}
         onDismiss={() => setMenuSummary(null)}
       />
       {deletion && (

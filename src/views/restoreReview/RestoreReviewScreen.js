@@ -25,18 +25,13 @@ const PlanReview = ({plan, isVirtual, clearsEmptySlots, setClearsEmptySlots, onW
   const {t} = useFormatters();
   const canWrite = useSelector(selectCanWrite);
   const {target, issues, slotChanges} = plan;
-  const {serial, model, activeSlot} = plan.toolState.info;
+  const {serial, activeSlot} = plan.toolState.info;
   const isWritable =
     issues.length === 0 && !plan.isBlockedByLock && (hasChanges(plan) || plan.isRecovery);
 
   return (
     <>
-      <PlanNotices
-        sourceModel={target.toolModel}
-        destinationModel={model}
-        issues={issues}
-        warnings={plan.warnings}
-      />
+      <PlanNotices plan={plan} />
       <SectionCard title={target.sourceName ?? undefined}>
         {isVirtual && (
           <EmptySlotsChoice clearsEmptySlots={clearsEmptySlots} onChange={setClearsEmptySlots} />
@@ -83,7 +78,7 @@ const RestoreReview = ({params}) => {
       title={params.recovery ? t(`lock.recoveries.${params.recovery}`) : t('restore.review')}
       operation={operation}>
       <ScrollContent>
-        {(isRestoring || !params.recovery) && <LockNotice operation={operation} />}
+        {(isRestoring || isDone || !params.recovery) && <LockNotice operation={operation} />}
         <QueryStatus query={query} />
         {isDone && (
           <Notice

@@ -10,9 +10,7 @@ import {prepareRestore} from '../../redux/thunks/restoreThunks.js';
 /** Plans the write that the route's `params` name. The plan follows the tool's state. */
 export const useRestorePlan = ({itemId, historyEntryId, slot, recovery}) => {
   const toolState = useSelector(selectToolState);
-  const hasPendingWrite = useSelector(
-    state => selectPendingWrite(state, toolState.info.serial) !== null,
-  );
+  const pendingWrite = useSelector(state => selectPendingWrite(state, toolState.info.serial));
   const [clearsEmptySlots, setClearsEmptySlots] = useState(false);
   const query = useThunkData(
     useCallback(
@@ -27,8 +25,8 @@ export const useRestorePlan = ({itemId, historyEntryId, slot, recovery}) => {
       return null;
     }
     const target = source.target ?? createRestoreTarget(source.item, {clearsEmptySlots});
-    return planRestore(toolState, target, {isRecovery: recovery !== undefined, hasPendingWrite});
-  }, [source, toolState, clearsEmptySlots, recovery, hasPendingWrite]);
+    return planRestore(toolState, target, {isRecovery: recovery !== undefined, pendingWrite});
+  }, [source, toolState, clearsEmptySlots, recovery, pendingWrite]);
 
   return {
     query,

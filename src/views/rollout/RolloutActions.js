@@ -17,11 +17,7 @@ const ConfirmedEntry = ({entry: {serial, plan}}) => {
   return (
     <>
       <ValueRow label={serial} value={t('changes.slotCount', {count: plan.slotChanges.length})} />
-      <PlanNotices
-        sourceModel={plan.target.toolModel}
-        destinationModel={plan.toolState.info.model}
-        issues={plan.issues}
-      />
+      <PlanNotices plan={plan} />
     </>
   );
 };

@@ -71,12 +71,7 @@ const RolloutEntryRow = ({entry}) => {
       </ListRow>
       {isDiffShown && hasDiff && (
         <InfoDialog title={title} onDismiss={() => setIsDiffShown(false)}>
-          <PlanNotices
-            sourceModel={plan.target.toolModel}
-            destinationModel={plan.toolState.info.model}
-            issues={plan.issues}
-            warnings={plan.warnings}
-          />
+          <PlanNotices plan={plan} />
           <ChangeList changes={plan} activeSlot={plan.toolState.info.activeSlot} />
         </InfoDialog>
       )}

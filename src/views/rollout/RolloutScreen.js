@@ -7,7 +7,7 @@ import ItemList from '../../components/ItemList.js';
 import Notice from '../../components/Notice.js';
 import ProgressCard from '../../components/ProgressCard.js';
 import Screen from '../../components/Screen.js';
-import {filterByStatus} from '../../domain/rollout.js';
+import {filterByStatus, isLeftLocked} from '../../domain/rollout.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {useOperation} from '../../hooks/useOperation.js';
 import {createRolloutTable} from '../../i18n/csvTables.js';
@@ -40,7 +40,7 @@ const PassProgress = ({pass: {kind, serial, fraction}}) => {
 
 const RolloutNotices = ({rollout: {entries, pass, isOutdated}}) => {
   const {t} = useFormatters();
-  const lockedEntries = entries.filter(entry => entry.snapshotId !== null);
+  const lockedEntries = entries.filter(isLeftLocked);
   const programmedEntries = filterByStatus(entries, 'programmed');
   return (
     <>

@@ -36,7 +36,7 @@ const RolloutSelectionScreen = ({route, navigation}) => {
 
   const getRowProps = tool => {
     const otherTools = selectedTools.filter(({serial}) => serial !== tool.serial);
-    const isChecked = otherTools.length < selectedTools.length;
+    const isChecked = selectedTools.some(({serial}) => serial === tool.serial);
     return {
       isChecked,
       onPress: () => setSelectedTools(isChecked ? otherTools : mergeBySerial(otherTools, [tool])),

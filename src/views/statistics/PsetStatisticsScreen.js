@@ -86,7 +86,7 @@ const Analysis = ({results, finalStep}) => {
         />
         <ChoiceGroup
           isLabelHidden
-          label={t('csv.status')}
+          label={t('common.status')}
           options={[false, true]}
           getOptionLabel={option => (option ? t('statistics.okOnly') : t('statistics.okAndNok'))}
           value={isOkOnly}

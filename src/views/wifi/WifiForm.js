@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Controller, useController, useForm, useWatch} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -19,7 +20,7 @@ import {useCancellableTask} from '../../hooks/useCancellableTask.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {selectCanWrite} from '../../redux/slices/connectionSlice.js';
 import {pickCertificate} from '../../redux/thunks/importThunks.js';
-import {writeWifiProfile} from '../../redux/thunks/serviceThunks.js';
+import {writeWifiProfile} from '../../redux/thunks/wifiThunks.js';
 
 const createFormValues = profile => ({
   region: profile?.region ?? '',
@@ -90,6 +91,8 @@ const WifiForm = ({profile, operation, onSent}) => {
   const [security, certFileName] = useWatch({control, name: ['security', 'certFileName']});
   const [certificateBytes, setCertificateBytes] = useState(null);
 
+  const isUploading = Boolean(progress?.sizeBytes) && progress.sentBytes < progress.sizeBytes;
+
   const setCertificate = ({name, bytes}) => {
     setValue('certFileName', name, {shouldDirty: true});
     setCertificateBytes(bytes);
@@ -103,6 +106,7 @@ const WifiForm = ({profile, operation, onSent}) => {
   };
 
   const sendProfile = async values => {
+    Keyboard.dismiss();
     const newProfile = createWifiProfile(values);
     await runTask(options => writeWifiProfile(newProfile, {...options, certificateBytes}));
     reset(createFormValues(newProfile));
@@ -153,9 +157,9 @@ const WifiForm = ({profile, operation, onSent}) => {
           />
         )}
       </WrapRow>
-      {progress?.sentBytes < progress?.sizeBytes && (
+      {isUploading && (
         <ProgressCard
-          title={t('firmware.transferring')}
+          title={t('common.transferring')}
           fraction={progress.sentBytes / progress.sizeBytes}
           onCancel={cancelTask}
         />

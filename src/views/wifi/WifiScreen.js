@@ -9,12 +9,12 @@ import ValueRow from '../../components/ValueRow.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {useOperation} from '../../hooks/useOperation.js';
 import {useToolData} from '../../hooks/useToolData.js';
-import {readWifiProfile} from '../../redux/thunks/serviceThunks.js';
+import {readWifiProfile} from '../../redux/thunks/wifiThunks.js';
 
 const CurrentProfileCard = ({profile}) => {
   const {t, formatOption} = useFormatters();
   return (
-    <SectionCard title={t('firmware.installed')}>
+    <SectionCard title={t('common.onTool')}>
       {profile === null ? (
         <AppText tone="secondary">{t('wifi.notConfigured')}</AppText>
       ) : (

@@ -26,25 +26,6 @@ export const setToolClock = () => dispatch =>
     }),
   );
 
-export const readWifiProfile =
-  () =>
-  async (dispatch, getState, {toolSession}) =>
-    toolSession.getClient().readWifi();
-
-/** Without `certificateBytes`, `profile.certFileName` names the certificate that the tool holds. */
-export const writeWifiProfile = (profile, {certificateBytes, onProgress, signal}) =>
-  writeToTool(async client => {
-    if (certificateBytes) {
-      await client.uploadFile({kind: 'certificate', bytes: certificateBytes, onProgress, signal});
-    }
-    await client.writeWifi(profile);
-    const heldProfile = await client.readWifi();
-    // The tool never returns the password.
-    for (const key of Object.keys(profile).filter(name => name !== 'password')) {
-      assertReadBack(heldProfile?.[key] === profile[key], `wifi.${key}`);
-    }
-  });
-
 /** Saves a snapshot and the logs, then resets. `options` are those of retrieveLogs. */
 export const resetTool = options => dispatch =>
   dispatch(
