@@ -16,7 +16,7 @@ import ToastHost from './src/components/ToastHost.js';
 import {selectAppSettings} from './src/redux/slices/appSettingsSlice.js';
 import {selectToolInfo} from './src/redux/slices/connectionSlice.js';
 import {createAppStore} from './src/redux/store.js';
-import {startApp} from './src/redux/thunks/appThunks.js';
+import {loadStoredData, startApp} from './src/redux/thunks/appThunks.js';
 import {cancelJob} from './src/redux/thunks/toolWriteThunks.js';
 import {GENERAL_ROUTES, TOOL_ROUTES} from './src/views/routes.js';
 
@@ -42,6 +42,13 @@ const AppContent = ({theme}) => {
     // Android keeps JavaScript running when it recreates the activity.
     return () => dispatch(cancelJob());
   }, [dispatch]);
+
+  // Runs after Tool Scan has rendered.
+  useEffect(() => {
+    if (isReady) {
+      dispatch(loadStoredData());
+    }
+  }, [dispatch, isReady]);
 
   return (
     isReady && (

@@ -41,7 +41,7 @@ const TrendChart = ({description, height, quantity, points, limits = []}) => {
           formatXLabel={() => ''}
           formatYLabel={value => formatNumber(value, 3)}
           renderDot={({x, y, dataIndex}) =>
-            points[dataIndex].isMarked ? <Circle cx={x} cy={y} r={4} fill={colors.error} /> : null
+            points[dataIndex].isMarked ? <Circle cx={x} cy={y} r={3} fill={colors.error} /> : null
           }
         />
       )}

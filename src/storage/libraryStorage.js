@@ -5,7 +5,7 @@ import {AppError} from '../domain/appError.js';
 import {libraryItemSchema, summarizeItem} from '../domain/libraryItem.js';
 
 const DIRECTORY = 'library';
-const INDEX_KEY = 'libraryIndex';
+const INDEX_DIRECTORY = 'libraryIndex';
 const TOOL_MODELS_KEY = 'toolModels';
 
 // Summaries were validated as part of their items.
@@ -18,19 +18,16 @@ const toolModelsSchema = z.record(
 );
 
 const getItemKey = id => `${DIRECTORY}/${id}`;
+const getFirstIdDigit = key => key[DIRECTORY.length + 1];
 
-/**
- * Resolves with `{items, damagedCount}`, where `items` are summaries. They come from an index that
- * is only a cache: an item whose file has changed since is read again.
- */
-export const readLibrarySummaries = async documentStore => {
-  const revisions = await documentStore.listRevisions(DIRECTORY);
-  const index = await documentStore.readDocument(INDEX_KEY, indexSchema).catch(() => null);
-  const cachedEntries = (index ?? []).filter(({key, revision}) => revisions.get(key) === revision);
+/** Reads the summaries of `keys` through the index `indexKey`, and brings that index up to date. */
+const readIndexedSummaries = async (documentStore, {indexKey, keys, revisions}) => {
+  const index = (await documentStore.readDocument(indexKey, indexSchema).catch(() => null)) ?? [];
+  const cachedEntries = index.filter(({key, revision}) => revisions.get(key) === revision);
   const cachedKeys = new Set(cachedEntries.map(({key}) => key));
 
   const {items: newEntries, damagedCount} = await readEachDocument(
-    [...revisions.keys()].filter(key => !cachedKeys.has(key)),
+    keys.filter(key => !cachedKeys.has(key)),
     async key => {
       const item = await documentStore.readDocument(key, libraryItemSchema);
       return item && {key, revision: revisions.get(key), summary: summarizeItem(item)};
@@ -38,11 +35,33 @@ export const readLibrarySummaries = async documentStore => {
   );
 
   const entries = [...cachedEntries, ...newEntries];
-  if (newEntries.length > 0 || entries.length !== (index?.length ?? 0)) {
+  if (newEntries.length > 0 || entries.length !== index.length) {
     // Without the index the next start is only slower.
-    await documentStore.writeDocument(INDEX_KEY, entries).catch(() => {});
+    await documentStore.writeDocument(indexKey, entries).catch(() => {});
   }
   return {items: entries.map(({summary}) => summary), damagedCount};
+};
+
+/**
+ * Resolves with `{items, damagedCount}`, where `items` are summaries. They come from indexes that
+ * are only caches. There is one for each first digit of an id, so that none blocks the screen.
+ */
+export const readLibrarySummaries = async documentStore => {
+  const revisions = await documentStore.listRevisions(DIRECTORY);
+  const allKeys = [...revisions.keys()];
+  const library = {items: [], damagedCount: 0};
+  for (const digit of new Set(allKeys.map(getFirstIdDigit))) {
+    const keys = allKeys.filter(key => getFirstIdDigit(key) === digit);
+    const indexKey = `${INDEX_DIRECTORY}/${digit}`;
+    const {items, damagedCount} = await readIndexedSummaries(documentStore, {
+      indexKey,
+      keys,
+      revisions,
+    });
+    library.items.push(...items);
+    library.damagedCount += damagedCount;
+  }
+  return library;
 };
 
 export const readStoredItem = async (documentStore, id) => {

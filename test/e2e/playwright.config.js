@@ -2,7 +2,7 @@ const {defineConfig} = require('@playwright/test');
 
 const {findChromium} = require('./findChromium.js');
 
-const PORT = 5199;
+const PORT = 5173;
 const baseURL = `http://127.0.0.1:${PORT}`;
 
 module.exports = defineConfig({
@@ -19,5 +19,10 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},
   },
-  webServer: {command: `npm run dev -- --port ${PORT} --strictPort`, url: baseURL},
+  // Vite allows one dev server for a project.
+  webServer: {
+    command: `npm run dev -- --port ${PORT} --strictPort`,
+    url: baseURL,
+    reuseExistingServer: !process.env.CI,
+  },
 });

@@ -63,9 +63,9 @@ it.each([
 
 it('rebuilds a damaged index from the items', async () => {
   const {services, runThunk} = await startStore();
-  await runThunk(addPset('Intact'));
+  const {id} = await runThunk(addPset('Intact'));
 
-  services.fileSystem.putFile('/documents/snugpoint/libraryIndex.json', '{');
+  services.fileSystem.putFile(`/documents/snugpoint/libraryIndex/${id[0]}.json`, '{');
 
   expect(await reopenLibrary(services)).toEqual({names: ['Intact'], damagedCount: 0});
 });

@@ -1,7 +1,7 @@
 import {runUntilSettled} from './virtualTime.js';
 import {selectIsConnected} from '../../src/redux/slices/connectionSlice.js';
 import {createAppStore} from '../../src/redux/store.js';
-import {startApp} from '../../src/redux/thunks/appThunks.js';
+import {loadStoredData, startApp} from '../../src/redux/thunks/appThunks.js';
 import {openToolSession} from '../../src/redux/thunks/connectionThunks.js';
 import {createFakeServices} from '../fakes/fakeServices.js';
 
@@ -10,6 +10,7 @@ export const startStore = async (services = createFakeServices({tools: []})) => 
   const store = createAppStore(services);
   const runThunk = thunk => runUntilSettled(store.dispatch(thunk));
   await runThunk(startApp());
+  await runThunk(loadStoredData());
   return {store, services, runThunk};
 };
 

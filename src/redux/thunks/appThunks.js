@@ -9,7 +9,7 @@ import {deviceChanged, selectDevice} from '../slices/deviceSlice.js';
 /** The first screen waits for the app settings only. */
 export const startApp =
   () =>
-  async (dispatch, getState, {device, permissions, keyValueStore, fileSystem}) => {
+  async (dispatch, getState, {device, permissions, keyValueStore}) => {
     dispatch(
       deviceChanged({
         appVersion: device.getAppVersion(),
@@ -18,14 +18,18 @@ export const startApp =
       }),
     );
     dispatch(appSettingsChanged(await readAppSettings(keyValueStore)));
-    // The screens that list records or library items report a failure to read them.
-    await Promise.allSettled([
+  };
+
+/** The screens that list records or library items report a failure to read them. */
+export const loadStoredData =
+  () =>
+  (dispatch, getState, {fileSystem}) =>
+    Promise.allSettled([
       dispatch(loadToolRecords()),
       dispatch(loadToolModels()),
       dispatch(loadLibrary()),
       deleteExports(fileSystem),
     ]);
-  };
 
 export const changeAppSettings =
   changes =>
