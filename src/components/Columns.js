@@ -19,7 +19,7 @@ const Columns = ({children}) => {
 
 const styles = StyleSheet.create({
   stack: {gap: SPACING.medium},
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', alignItems: 'flex-start'},
   column: {flex: 1},
 });
 

@@ -59,6 +59,7 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
   row: {
+    // Fills its cell, so that the two rows of a grid line are equally tall.
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,8 @@ import {CARD_RADIUS, SPACING, TOUCH_TARGET_SIZE} from '../assets/theme.js';
 
 // The header does not scroll, so its text must leave room for the content.
 const MAX_FONT_SCALE = 1.3;
+// The theme's grey for disabled icons is illegible on the header colour.
+const HEADER_ICON_THEME = {colors: {onSurfaceDisabled: 'rgba(255, 255, 255, 0.45)'}};
 
 const TextAction = ({label, disabled, onPress}) => {
   const {colors} = useTheme();
@@ -33,7 +35,7 @@ const TextAction = ({label, disabled, onPress}) => {
 };
 
 const IconAction = ({onPress, ...action}) => (
-  <AppIconButton tone="onHeader" onPress={() => onPress()} {...action} />
+  <AppIconButton tone="onHeader" theme={HEADER_ICON_THEME} onPress={() => onPress()} {...action} />
 );
 
 /** Each of `actions` is `{label, icon?, disabled?, onPress}`; without `icon` it shows its label. */
