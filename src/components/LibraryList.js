@@ -47,6 +47,7 @@ const LibraryRow = ({summary, ...rowProps}) => {
           ? formatPsetSummary(pset)
           : joinDetails(typeLabel, t('psets.count', {count: psetCount})),
         joinDetails(toolModel, formatDateTime(isToolCopy ? createdAt : updatedAt)),
+        summary.wasLocked && t('lock.unfinished'),
       ]}
       {...rowProps}
     />
@@ -67,6 +68,11 @@ const LibraryList = ({types, header, emptyMessage, getRowProps, onFilterChange})
   const noItemsMessage = filter === 'snapshot' ? t('library.noSnapshots') : emptyMessage;
   const loadedMessage = summaries.length === 0 ? noItemsMessage : t('common.noMatches');
 
+  const changeQuery = newQuery => {
+    setQuery(newQuery);
+    onFilterChange?.();
+  };
+
   const changeFilter = newFilter => {
     setFilter(newFilter);
     onFilterChange?.();
@@ -85,7 +91,7 @@ const LibraryList = ({types, header, emptyMessage, getRowProps, onFilterChange})
           <DamagedFilesNotice count={damagedCount} />
           {allSummaries.length > 0 && (
             <>
-              <SearchField label={t('library.search')} query={query} onChange={setQuery} />
+              <SearchField label={t('library.search')} query={query} onChange={changeQuery} />
               {types.length > 1 && (
                 <FilterBar
                   label={t('fields.type')}

@@ -11,11 +11,14 @@ import {selectLanguageTags} from '../redux/slices/deviceSlice.js';
 
 const LocaleProvider = ({children}) => {
   const {language: chosenLanguage, units} = useSelector(selectAppSettings);
-  const {language, locale} = resolveLocale(chosenLanguage, useSelector(selectLanguageTags));
+  const {language, locale, csvLocale} = resolveLocale(
+    chosenLanguage,
+    useSelector(selectLanguageTags),
+  );
   const i18n = useMemo(() => createI18n(language), [language]);
   const formatters = useMemo(
-    () => createFormatters({t: i18n.t, locale, units}),
-    [i18n, locale, units],
+    () => createFormatters({t: i18n.t, locale, csvLocale, units}),
+    [i18n, locale, csvLocale, units],
   );
 
   return (

@@ -7,7 +7,8 @@ import QueryStatus from './QueryStatus.js';
 /** A QueryStatus for a screen that first retrieves a log. Cancel leaves the screen. */
 const LogQueryStatus = ({query, progress}) => {
   const navigation = useNavigation();
-  if (query.isEnabled && !query.data && !query.error) {
+  const isRetrieving = !query.data || progress.readCount !== progress.totalCount;
+  if (query.isEnabled && isRetrieving && !query.error) {
     return <LogProgressCard progress={progress} onCancel={navigation.goBack} />;
   }
   return (

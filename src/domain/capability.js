@@ -28,9 +28,11 @@ export const computeCapability = (values, {min, max}) => {
   const {mean, standardDeviation, withinSigma} = hasSpread
     ? computeMoments(values)
     : {mean: values[0] ?? null, standardDeviation: null, withinSigma: null};
-  const computePotentialIndex = sigma => (sigma > 0 ? (max - min) / (6 * sigma) : null);
+  const hasLimits = Number.isFinite(min) && Number.isFinite(max);
+  const computePotentialIndex = sigma =>
+    hasLimits && sigma > 0 ? (max - min) / (6 * sigma) : null;
   const computeCriticalIndex = sigma =>
-    sigma > 0 ? Math.min(max - mean, mean - min) / (3 * sigma) : null;
+    hasLimits && sigma > 0 ? Math.min(max - mean, mean - min) / (3 * sigma) : null;
 
   return {
     sampleCount: values.length,

@@ -57,13 +57,13 @@ export const convertFileToContent = ({toolModel, pset, configuration}) => {
   };
 };
 
-const assertConfiguration = ({psets, settings}) => {
+const assertConfiguration = ({kind, psets, settings}) => {
   const slots = psets.map(({slot}) => slot);
   const slot = slots.find((candidate, index) => slots.indexOf(candidate) !== index);
   if (slot) {
     throw new AppError('IMPORT_DUPLICATE_SLOT', `slot=${slot} occurs twice`, {slot});
   }
-  const key = findInvalidSettingKey(settings);
+  const key = kind === 'virtual' && findInvalidSettingKey(settings);
   if (key) {
     throw new AppError('IMPORT_INVALID_FIELD', `settings.${key}=${settings[key]} is invalid`, {
       path: `configuration.settings.${key}`,
@@ -76,7 +76,10 @@ export const parseLibraryFile = (text, toolModels = TOOL_MODELS) => {
   const json = parseImportedJson(text);
   const schema = FILE_SCHEMAS.get(json?.format);
   if (!schema) {
-    throw new AppError('IMPORT_WRONG_FORMAT', `format=${JSON.stringify(json?.format)} is unknown`);
+    throw new AppError(
+      'IMPORT_WRONG_FORMAT',
+      `format is not ${PSET_FORMAT} or ${CONFIGURATION_FORMAT}`,
+    );
   }
   assertSupportedVersion(json.formatVersion, FORMAT_VERSION);
   const file = parseWithSchema(json, schema);

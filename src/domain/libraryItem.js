@@ -28,6 +28,8 @@ export const libraryItemSchema = z.discriminatedUnion('type', [
     toolSettings: toolSettingsSchema,
     toolSerial: z.string().optional(),
     snapshotCause: z.string().optional(),
+    // A locked tool may have been half-programmed.
+    wasLocked: z.boolean().optional(),
   }),
 ]);
 
@@ -59,6 +61,7 @@ export const createBackupContent = ({info, psets, toolSettings}, readAtMs = Date
   name: `${info.serial} ${formatIsoDate(readAtMs)}`,
   toolModel: info.model,
   toolSerial: info.serial,
+  wasLocked: info.locked,
   origin: 'tool',
   psets,
   toolSettings,

@@ -20,6 +20,7 @@ export const createRestoreTarget = (item, {type = 'restore', clearsEmptySlots = 
       ({pset}) => pset !== null || !isVirtual || clearsEmptySlots,
     ),
     toolSettings: item.toolSettings,
+    keepsLock: item.wasLocked === true,
   };
 };
 
@@ -92,8 +93,9 @@ export const planRestore = (toolState, target, {isRecovery = false, pendingWrite
     // A write ends by unlocking, which must not release a partially written tool.
     isBlockedByLock: toolState.info.locked && !isRecovery && (isPartial || pendingWrite !== null),
     staysLocked:
-      isRecovery &&
-      pendingWrite !== null &&
-      leavesForeignSlots(pendingWrite, {toolState, target, psets}),
+      target.keepsLock ||
+      (isRecovery &&
+        pendingWrite !== null &&
+        leavesForeignSlots(pendingWrite, {toolState, target, psets})),
   };
 };

@@ -28,9 +28,6 @@ const resources = {
   ja: {translation: ja, errorCatalogue: jaCatalogue},
 };
 
-/** Increase this when a code is added to the catalogue or changes its meaning. */
-export const ERROR_CATALOGUE_VERSION = '1.0';
-
 /** Each name is in its own language, so that a user can find theirs from any other. */
 export const LANGUAGE_NAMES = {
   en: 'English',

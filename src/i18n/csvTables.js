@@ -57,15 +57,15 @@ export const createLogTable = (formatters, {toolSerial, kind}) => {
   );
   return {
     nameParts: [toolSerial, kind],
-    decimalMark: formatters.decimalMark,
+    decimalMark: formatters.csvDecimalMark,
     header: [formatters.t('toolInfo.serial'), ...header],
     getRows: logRow => [[toolSerial, ...convertRow(logRow)]],
   };
 };
 
-export const createCalibrationTable = ({t, units, decimalMark, getUnitSymbol}, serial) => ({
+export const createCalibrationTable = ({t, units, csvDecimalMark, getUnitSymbol}, serial) => ({
   nameParts: [serial, 'calibration'],
-  decimalMark,
+  decimalMark: csvDecimalMark,
   header: [
     t('toolInfo.serial'),
     t('toolInfo.model'),
@@ -134,7 +134,7 @@ const listChangeRows = (formatters, entry) => {
 };
 
 export const createHistoryTable = (formatters, serial) => {
-  const {t, decimalMark, formatOption} = formatters;
+  const {t, csvDecimalMark, formatOption} = formatters;
   const changeHeader = [
     t('csv.slot'),
     t('csv.field'),
@@ -145,7 +145,7 @@ export const createHistoryTable = (formatters, serial) => {
   ];
   return {
     nameParts: [serial, 'history'],
-    decimalMark,
+    decimalMark: csvDecimalMark,
     header: [
       t('toolInfo.serial'),
       t('csv.time'),
@@ -174,9 +174,9 @@ export const createHistoryTable = (formatters, serial) => {
   };
 };
 
-export const createRolloutTable = ({t, decimalMark}, {sourceName}, recordsBySerial) => ({
+export const createRolloutTable = ({t, csvDecimalMark}, {sourceName}, recordsBySerial) => ({
   nameParts: [sourceName, 'rollout'],
-  decimalMark,
+  decimalMark: csvDecimalMark,
   header: [
     t('toolInfo.serial'),
     t('knownTools.stationLabel'),

@@ -1,7 +1,12 @@
 import {createTextFormatters} from './textFormatters.js';
-import {createValueFormatters} from './valueFormatters.js';
+import {createValueFormatters, getDecimalMark} from './valueFormatters.js';
 
-export const createFormatters = ({t, locale, units}) => {
+export const createFormatters = ({t, locale, csvLocale = locale, units}) => {
   const valueFormatters = createValueFormatters({t, locale, units});
-  return {t, ...valueFormatters, ...createTextFormatters(t, valueFormatters)};
+  return {
+    t,
+    csvDecimalMark: getDecimalMark(csvLocale),
+    ...valueFormatters,
+    ...createTextFormatters(t, valueFormatters),
+  };
 };

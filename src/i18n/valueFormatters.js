@@ -13,10 +13,13 @@ const DURATION_UNITS = [
 /** Joins the parts of a one-line summary, leaving out empty ones. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const getDecimalMark = locale =>
+  new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
+
 /** Creates the formatters of numbers and times. `units` is the default torque unit. */
 export const createValueFormatters = ({t, locale, units}) => {
   const countFormat = new Intl.NumberFormat(locale);
-  const decimalMark = countFormat.format(1.5).includes(',') ? ',' : '.';
+  const decimalMark = getDecimalMark(locale);
 
   // Measurements have no digit grouping, so that a displayed value can be typed as it stands.
   const formatFixed = (value, decimalCount) =>
@@ -58,7 +61,6 @@ export const createValueFormatters = ({t, locale, units}) => {
 
   return {
     units,
-    decimalMark,
     formatFixed,
     formatNumber,
     getUnitSymbol,

@@ -73,7 +73,7 @@ export const createFrameDecoder = () => {
       payloads = [];
       byteCount = 0;
     }
-    payloads.push(frame.subarray(FRAME_HEADER_BYTES));
+    payloads.push(new Uint8Array(frame.subarray(FRAME_HEADER_BYTES)));
     byteCount += frame.length - FRAME_HEADER_BYTES;
 
     const isOversized = byteCount > MAX_MESSAGE_BYTES;

@@ -1,19 +1,21 @@
 import {z} from 'zod';
 
 import {timestampSchema as timestamp} from '../domain/dates.js';
-import {SLOT_COUNT, psetSchema, slotSchema} from '../domain/pset.js';
+import {SLOT_COUNT, psetSchema} from '../domain/pset.js';
 import {toolInfoSchema} from '../domain/toolInfo.js';
 import {toolSettingsSchema} from '../domain/toolSettings.js';
 
 const count = z.int().nonnegative();
 const {batteryPct, activeSlot, locked} = toolInfoSchema.shape;
+// Any number, so that one odd slot neither hides a NOK nor makes its log page unreadable.
+const resultSlot = z.int();
 const status = z.enum(['OK', 'NOK']);
 const optionalText = z.string().nullable().default(null);
 const uploadOffset = z.object({offset: count});
 
 export const responseSchema = z.discriminatedUnion('ok', [
   z.object({id: z.int(), ok: z.literal(true), data: z.unknown().optional()}),
-  z.object({id: z.int(), ok: z.literal(false), err: z.string()}),
+  z.object({id: z.int(), ok: z.literal(false), err: z.string().catch('BAD_RESPONSE')}),
 ]);
 
 /** The schema of `data` by op. An op that is missing here returns no data. */
@@ -53,7 +55,7 @@ export const LOG_PAGE_SCHEMAS = {
   results: createLogPageSchema([
     count,
     timestamp,
-    slotSchema,
+    resultSlot,
     z.number(),
     z.number(),
     status,
@@ -70,7 +72,7 @@ export const eventSchema = z.discriminatedUnion('op', [
     torque: z.number(),
     angle: z.number(),
     status,
-    slot: slotSchema,
+    slot: resultSlot,
     timestamp: timestamp.nullish(),
     nokReason: optionalText,
   }),

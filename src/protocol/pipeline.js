@@ -13,19 +13,22 @@ export const runPipeline = ({items, startRequest, onResponse, signal}) =>
   runInAbortScope(signal, async scopeSignal => {
     const pendingResponses = [];
     let startedCount = 0;
+    let reportFailure;
+    const firstFailure = new Promise((resolve, reject) => {
+      reportFailure = reject;
+    });
 
     const fillPipeline = () => {
       while (startedCount < items.length && pendingResponses.length < PIPELINE_DEPTH) {
         const response = startRequest(items[startedCount++], scopeSignal);
-        // Marks the rejection as handled; the loop below rethrows it in order.
-        response.catch(() => {});
+        response.catch(reportFailure);
         pendingResponses.push(response);
       }
     };
 
     fillPipeline();
     for (const item of items) {
-      const data = await pendingResponses.shift();
+      const data = await Promise.race([pendingResponses.shift(), firstFailure]);
       fillPipeline();
       await onResponse(data, item);
     }

@@ -29,6 +29,7 @@ export const createToolClient = connection => {
     status: createListenerSet(),
   };
   let isConnected = true;
+  let transferCount = 0;
   let resolveDisconnect;
   const disconnectPromise = new Promise(resolve => {
     resolveDisconnect = resolve;
@@ -57,11 +58,13 @@ export const createToolClient = connection => {
   };
 
   const runBulkTransfer = async (transferData, options) => {
-    await connection.setHighPriority(true);
+    transferCount += 1;
     try {
+      await connection.setHighPriority(true);
       return await transferData({sendRequest, connection}, options);
     } finally {
-      if (isConnected) {
+      transferCount -= 1;
+      if (isConnected && transferCount === 0) {
         await connection.setHighPriority(false);
       }
     }

@@ -1,4 +1,4 @@
-import {appSettingsSchema} from '../domain/appSettings.js';
+import {ERROR_CATALOGUE_VERSION, appSettingsSchema} from '../domain/appSettings.js';
 
 const STORAGE_KEY = 'appSettings';
 const FORMAT_VERSION = 1;
@@ -15,5 +15,9 @@ export const readAppSettings = async keyValueStore => {
 export const writeAppSettings = (keyValueStore, appSettings) =>
   keyValueStore.setItem(
     STORAGE_KEY,
-    JSON.stringify({formatVersion: FORMAT_VERSION, ...appSettings}),
+    JSON.stringify({
+      formatVersion: FORMAT_VERSION,
+      catalogueVersion: ERROR_CATALOGUE_VERSION,
+      ...appSettings,
+    }),
   );

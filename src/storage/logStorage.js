@@ -15,6 +15,15 @@ const getLogKey = ({toolSerial, kind}) => `${getDirectory(toolSerial)}/${kind}`;
 export const readLogFiles = (documentStore, serial) =>
   readCollection(documentStore, getDirectory(serial), logFileSchema);
 
+/** Resolves with null when the file is missing or damaged; the next append then starts a new one. */
+export const readLogFile = (documentStore, log) =>
+  documentStore.readDocument(getLogKey(log), logFileSchema).catch(error => {
+    if (error.code !== 'FILE_DAMAGED') {
+      throw error;
+    }
+    return null;
+  });
+
 /** Appends a page to `log` ({toolSerial, kind}). The page is written before the file counts it. */
 export const appendLogRows = (documentStore, log, rows) =>
   documentStore.updateDocument(getLogKey(log), logFileSchema, async storedFile => {

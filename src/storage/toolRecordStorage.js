@@ -34,6 +34,7 @@ const toolRecordSchema = z.object({
       target: z.object({
         ...writeFields,
         toolModel: z.string(),
+        keepsLock: z.boolean().optional(),
         validation: z.enum(['full', 'rating']),
       }),
       snapshot: z.object(toolStateFields),

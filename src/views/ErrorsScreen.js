@@ -13,7 +13,7 @@ import ToolScreen from '../components/ToolScreen.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 import {useToolData} from '../hooks/useToolData.js';
 import {joinDetails} from '../i18n/valueFormatters.js';
-import {selectLiveErrorEvents} from '../redux/slices/liveResultsSlice.js';
+import {selectAreResultsStale, selectLiveErrorEvents} from '../redux/slices/liveResultsSlice.js';
 import {readErrorEvents} from '../redux/thunks/logThunks.js';
 
 const SEVERITY_TONES = new Map([
@@ -51,10 +51,15 @@ const ErrorsScreen = () => {
   const {t, formatOption} = useFormatters();
   const [severity, setSeverity] = useState(null);
   const [progress, setProgress] = useState({});
+  const liveEvents = useSelector(selectLiveErrorEvents);
+  const areResultsStale = useSelector(selectAreResultsStale);
+  // An event can be lost, so the log is read again after each event and whenever results resync.
+  const revision = `${liveEvents[0]?.seq}:${areResultsStale}`;
   const query = useToolData(
     useCallback(signal => readErrorEvents({signal, onProgress: setProgress}), []),
+    revision,
   );
-  const liveEvents = useSelector(selectLiveErrorEvents);
+
   const errorEvents = useMemo(
     () => mergeNewestFirst(query.data?.items ?? [], liveEvents),
     [query.data, liveEvents],

@@ -5,7 +5,7 @@ import {createRestoreTarget, planRestore} from '../../src/domain/restorePlan.js'
 import {selectToolState} from '../../src/redux/slices/connectionSlice.js';
 import {selectItemSummaries} from '../../src/redux/slices/librarySlice.js';
 import {selectPendingWrite} from '../../src/redux/slices/toolRecordsSlice.js';
-import {saveSnapshot} from '../../src/redux/thunks/libraryThunks.js';
+import {saveSnapshot, shareLibraryItem} from '../../src/redux/thunks/libraryThunks.js';
 import {backUpTool, prepareRestore, restoreTool} from '../../src/redux/thunks/restoreThunks.js';
 import {createTorquePset} from '../fakes/psetFixtures.js';
 import {createSimulatedTool} from '../fakes/simulatedTool.js';
@@ -230,5 +230,29 @@ describe("recovery beside another phone's unfinished write", () => {
     await recoverWrite(app, 'finish');
 
     expect(tool.state.info.locked).toBe(true);
+  });
+});
+
+describe('snapshot of a locked tool', () => {
+  const saveLockedSnapshot = ({store, runThunk}) => {
+    const toolState = selectToolState(store.getState());
+    return runThunk(saveSnapshot({...toolState, info: {...toolState.info, locked: true}}, 'reset'));
+  };
+
+  it('leaves the tool that it is restored to locked', async () => {
+    const {tool, app} = await connectOldTool();
+
+    await writeTarget(app, createRestoreTarget(await saveLockedSnapshot(app)));
+
+    expect(tool.state.info.locked).toBe(true);
+  });
+
+  it('cannot be shared', async () => {
+    const {app} = await connectOldTool();
+    const {id} = await saveLockedSnapshot(app);
+
+    await expect(app.runThunk(shareLibraryItem(id))).rejects.toMatchObject({
+      code: 'LOCKED_SNAPSHOT',
+    });
   });
 });

@@ -22,7 +22,7 @@ export const runAndAdvance = async (runAction, durationMs = 1000) => {
 };
 
 /** Queries the open dialog, or else the whole screen. */
-export const getTopLayer = () => {
+const getTopLayer = () => {
   const dialog = screen.queryByTestId('dialog');
   return dialog ? within(dialog) : screen;
 };

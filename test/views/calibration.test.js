@@ -155,3 +155,12 @@ describe('pairing of readings', () => {
     expect(screen.getByLabelText('Rundown 2 · Tool (Nm)')).toHaveDisplayValue('25.30');
   });
 });
+
+it('says that a rundown was missed', async () => {
+  const {tool} = await renderCalibrationDraft([]);
+  tool.logResults(1);
+
+  await runAndAdvance(() => tool.emitResult());
+
+  expect(screen.getByText(/A rundown was not filled in/)).toBeOnTheScreen();
+});

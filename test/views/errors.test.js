@@ -45,3 +45,15 @@ it('filters by severity', async () => {
 
   expect(getListedCodes()).toEqual(['401']);
 });
+
+it('reads an error event whose notification was lost', async () => {
+  const tool = await renderErrors();
+  tool.isFrameLost = () => true;
+  await runAndAdvance(() => tool.emitErrorEvent({code: 101}));
+  tool.isFrameLost = () => false;
+
+  await runAndAdvance(() => tool.emitErrorEvent({code: 301}));
+  await advanceTime(1000);
+
+  expect(getListedCodes()).toEqual(['301', '101', '401', '202']);
+});

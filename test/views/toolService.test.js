@@ -43,6 +43,23 @@ describe('factory reset', () => {
     expect(screen.getByText('Before: Factory reset · 1 Pset')).toBeOnTheScreen();
   });
 
+  it('does not start when a stored log page is damaged', async () => {
+    const {tool, services} = await renderFactoryReset();
+    for (const name of ['Back', 'Logs', 'Retrieve logs', 'Back', 'Factory Reset']) {
+      await pressButton(name);
+    }
+    const {fileSystem} = services;
+    fileSystem.putFile(
+      fileSystem.listFilePaths().find(path => path.endsWith('/0.json')),
+      '{',
+    );
+
+    await confirmReset();
+
+    expect(screen.getByText(/stored log is damaged/)).toBeOnTheScreen();
+    expect(tool.getRequests('resetToFactory')).toEqual([]);
+  });
+
   it.each(['/library', '/logs'])('does not start when %s cannot be written', async directory => {
     const {tool, services} = await renderFactoryReset();
     services.fileSystem.shouldFail = (operationName, path) =>

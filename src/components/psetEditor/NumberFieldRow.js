@@ -10,6 +10,9 @@ import QuantityField from '../QuantityField.js';
 import WrapRow from '../WrapRow.js';
 import {useEditor} from './useEditor.js';
 
+// Fits the longest value, such as 1593.13 in·lb. A clipped one would read as another number.
+const MIN_FIELD_WIDTH = 92;
+
 const DraftField = ({path, value, ...fieldProps}) => {
   const {formatFieldPath} = useFormatters();
   const {form} = useEditor();
@@ -42,7 +45,7 @@ const NumberFieldRow = ({fields, quantity, draft, getIssue}) => {
 
   return (
     <View style={styles.row}>
-      <WrapRow minItemWidth={76}>
+      <WrapRow minItemWidth={MIN_FIELD_WIDTH}>
         {fields.map(({path, label}) => (
           <DraftField
             key={path}

@@ -101,9 +101,18 @@ export const deleteLibraryItems =
     }
   };
 
+/** Reads an item for a file or a rollout, neither of which can mark it as half-programmed. */
+export const readDistributableItem = id => async dispatch => {
+  const item = await dispatch(readLibraryItem(id));
+  if (item.wasLocked) {
+    throw new AppError('LOCKED_SNAPSHOT', `id=${id} has wasLocked=true`);
+  }
+  return item;
+};
+
 /** Refuses an item that the receiving phone would not import. */
 export const shareLibraryItem = id => async (dispatch, getState, services) => {
-  const item = await dispatch(readLibraryItem(id));
+  const item = await dispatch(readDistributableItem(id));
   const issue = findFileIssue(item, selectToolModels(getState()));
   if (issue) {
     throw new AppError('SHARE_INVALID', `id=${id} path=${issue.path} code=${issue.code}`, {issue});

@@ -1,7 +1,9 @@
+import {AppError} from '../../domain/appError.js';
 import {LOG_KINDS, parseEventRow, parseResultRow} from '../../domain/logRows.js';
 import {
   appendLogRows,
   deleteStoredLog,
+  readLogFile,
   readLogFiles,
   readLogPages,
   skipLogRows,
@@ -24,19 +26,18 @@ const retrieveLog =
   async (dispatch, getState, {documentStore, toolSession}) => {
     const client = toolSession.getClient();
     const toolSerial = selectToolInfo(getState()).serial;
-    const readLogFile = async () =>
-      (await readLogFiles(documentStore, toolSerial)).items.find(logFile => logFile.kind === kind);
+    const log = {toolSerial, kind};
 
     const range = await client.readLog({
       kind,
-      fromSeq: (await readLogFile())?.nextSeq,
+      fromSeq: (await readLogFile(documentStore, log))?.nextSeq,
       signal,
       onRows: async (rows, {readCount, totalCount}) => {
-        await appendLogRows(documentStore, {toolSerial, kind}, rows);
+        await appendLogRows(documentStore, log, rows);
         onProgress?.({kind, readCount, totalCount});
       },
     });
-    const logFile = await readLogFile();
+    const logFile = await readLogFile(documentStore, log);
     return logFile?.nextSeq < range.nextSeq
       ? skipLogRows(documentStore, logFile, range.nextSeq)
       : logFile;
@@ -62,6 +63,16 @@ const collectFromLog =
       : 0;
     return {items, damagedCount};
   };
+
+/** Like retrieveLogs, but rejects unless every stored page can be read back. */
+export const retrieveAndVerifyLogs = options => async dispatch => {
+  for (const kind of LOG_KINDS) {
+    const {damagedCount} = await dispatch(collectFromLog(kind, () => [], options));
+    if (damagedCount > 0) {
+      throw new AppError('LOG_DAMAGED', `kind=${kind} has damagedCount=${damagedCount}`);
+    }
+  }
+};
 
 export const readErrorEvents = options =>
   collectFromLog('events', rows => rows.map(parseEventRow), options);

@@ -1,5 +1,5 @@
 import {saveSnapshot} from './libraryThunks.js';
-import {retrieveLogs} from './logThunks.js';
+import {retrieveAndVerifyLogs, retrieveLogs} from './logThunks.js';
 import {clearPendingWrite} from './toolRecordThunks.js';
 import {refreshToolState, runRecordedWrite, writeToTool} from './toolWriteThunks.js';
 import {throwIfAborted} from '../../domain/appError.js';
@@ -31,7 +31,7 @@ export const resetTool = options => dispatch =>
   dispatch(
     writeToTool(async (client, serial) => {
       await dispatch(saveSnapshot(await dispatch(refreshToolState(client)), 'reset'));
-      await dispatch(retrieveLogs(options));
+      await dispatch(retrieveAndVerifyLogs(options));
       // The first retrieval can take minutes, during which the tool still runs.
       await dispatch(retrieveLogs(options));
       throwIfAborted(options.signal);

@@ -1,4 +1,4 @@
-import {readLibraryItem} from './libraryThunks.js';
+import {readDistributableItem} from './libraryThunks.js';
 import {applyRestorePlan} from './restoreThunks.js';
 import {recordToolState} from './toolRecordThunks.js';
 import {runCancellableJob} from './toolWriteThunks.js';
@@ -110,7 +110,7 @@ export const compareRolloutTools = () => (dispatch, getState) =>
 export const createRollout =
   ({itemId, tools, clearsEmptySlots}) =>
   async (dispatch, getState) => {
-    const target = createRestoreTarget(await dispatch(readLibraryItem(itemId)), {
+    const target = createRestoreTarget(await dispatch(readDistributableItem(itemId)), {
       type: 'rollout',
       clearsEmptySlots,
     });

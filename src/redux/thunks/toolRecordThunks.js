@@ -44,7 +44,7 @@ export const changeToolRecord = (serial, changes) =>
   });
 
 /** A full disk must not stop work on the tool, so a failure of `thunk` only raises a notice. */
-export const saveOptionalRecord = thunk => dispatch =>
+const saveOptionalRecord = thunk => dispatch =>
   dispatch(thunk).catch(() => dispatch(toolRecordSaveFailed()));
 
 /** Call before a write, with the arguments of createWriteIntent. */

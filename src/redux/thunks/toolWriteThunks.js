@@ -19,7 +19,7 @@ export const refreshToolState = (client, writeOutcome) => async dispatch => {
 };
 
 /** Runs `runWrite` with the screen kept on, or rejects when another write is running. */
-export const runExclusiveWrite = runWrite => async (dispatch, getState) => {
+const runExclusiveWrite = runWrite => async (dispatch, getState) => {
   if (selectIsWriting(getState())) {
     throw new AppError('WRITE_IN_PROGRESS', 'isWriting=true');
   }

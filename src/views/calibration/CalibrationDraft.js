@@ -88,8 +88,15 @@ const DraftActions = ({draft, entries, isEditable, operation}) => {
 const CalibrationDraft = ({draft, operation}) => {
   const {t, units} = useFormatters();
   const activeSlot = useSelector(state => selectToolInfo(state)?.activeSlot);
-  const {rows, changeRow, transducerSerial, setTransducerSerial, entries, saveError} =
-    useCalibrationEntries(draft, units);
+  const {
+    rows,
+    changeRow,
+    transducerSerial,
+    setTransducerSerial,
+    entries,
+    saveError,
+    hasMissedRundown,
+  } = useCalibrationEntries(draft, units);
   const isUnconfirmed = draft.newFactor !== null && !operation.isPending;
   const isEditable = draft.newFactor === null && !operation.isPending;
 
@@ -120,6 +127,7 @@ const CalibrationDraft = ({draft, operation}) => {
           value={transducerSerial}
           onChangeText={setTransducerSerial}
         />
+        {hasMissedRundown && <Notice message={t('calibration.missedRundown')} />}
         {isUnconfirmed && <Notice message={t('calibration.unconfirmed')} />}
         <DraftActions
           draft={draft}

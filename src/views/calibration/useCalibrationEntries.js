@@ -28,7 +28,11 @@ export const useCalibrationEntries = (draft, units) => {
   );
   const [transducerSerial, setTransducerSerial] = useState(draft.transducerSerial);
   const [saveError, setSaveError] = useState(null);
-  const lastSeqRef = useRef(results[0]?.seq ?? 0);
+  const [initialSeq] = useState(results[0]?.seq ?? 0);
+  const lastSeqRef = useRef(initialSeq);
+  const hasMissedRundown = results.some(
+    ({seq, slot, isLive}) => seq > initialSeq && slot === draft.slot && !isLive,
+  );
 
   // A result that was read from the log afterwards is skipped: the user may have typed it already.
   useEffect(() => {
@@ -65,5 +69,13 @@ export const useCalibrationEntries = (draft, units) => {
       currentRows.map((row, index) => (index === changedIndex ? {...row, ...changes} : row)),
     );
 
-  return {rows, changeRow, transducerSerial, setTransducerSerial, entries, saveError};
+  return {
+    rows,
+    changeRow,
+    transducerSerial,
+    setTransducerSerial,
+    entries,
+    saveError,
+    hasMissedRundown,
+  };
 };

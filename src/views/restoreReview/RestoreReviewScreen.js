@@ -32,6 +32,7 @@ const PlanReview = ({plan, isVirtual, clearsEmptySlots, setClearsEmptySlots, onW
   return (
     <>
       <PlanNotices plan={plan} />
+      {plan.staysLocked && <Notice icon="lock-alert" message={t('restore.staysLocked')} />}
       <SectionCard title={target.sourceName ?? undefined}>
         {isVirtual && (
           <EmptySlotsChoice clearsEmptySlots={clearsEmptySlots} onChange={setClearsEmptySlots} />
