@@ -31,7 +31,7 @@ const TextField = ({label, errorMessage, hasError = Boolean(errorMessage), ...in
 const styles = StyleSheet.create({
   field: {gap: SPACING.tiny},
   input: {fontSize: 18},
-  inputContent: {paddingLeft: SPACING.medium, paddingRight: SPACING.tiny, minWidth: 0},
+  inputContent: {paddingHorizontal: 10, minWidth: 0},
 });
 
 export default TextField;

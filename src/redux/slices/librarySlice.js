@@ -17,9 +17,9 @@ const slice = createSlice({
       ...state,
       isLoaded: true,
       loadError: null,
-      // An item that was saved during the load is newer.
+      // An item that was saved during the load is newer. Immer does not walk a frozen summary.
       summariesById: {
-        ...Object.fromEntries(items.map(summary => [summary.id, summary])),
+        ...Object.fromEntries(items.map(summary => [summary.id, Object.freeze(summary)])),
         ...state.summariesById,
       },
       damagedCount,
