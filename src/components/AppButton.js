@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 
 import AppIcon from './AppIcon.js';
 import AppText from './AppText.js';
-import {CARD_RADIUS, SPACING, TOUCH_TARGET_SIZE} from '../assets/theme.js';
+import ButtonSurface from './ButtonSurface.js';
+import {SPACING} from '../assets/theme.js';
 
 /** Unlike Paper's Button, its label wraps in long languages and at large font scales. */
 const AppButton = ({
@@ -23,10 +24,8 @@ const AppButton = ({
   const tones = disabled ? DISABLED_TONES : enabledTones;
 
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
+    <ButtonSurface
+      label={label}
       disabled={disabled}
       onPress={() => onPress()}
       style={[
@@ -39,19 +38,14 @@ const AppButton = ({
           {label}
         </AppText>
       </View>
-    </TouchableRipple>
+    </ButtonSurface>
   );
 };
 
 const DISABLED_TONES = {border: 'outlineVariant', fill: 'surfaceDisabled', label: 'secondary'};
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
-    borderRadius: CARD_RADIUS,
-    borderWidth: 1.5,
-  },
+  button: {borderWidth: 1.5},
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,17 +1,16 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 
 import AppIcon from './AppIcon.js';
 import AppText from './AppText.js';
-import {CARD_RADIUS, SPACING} from '../assets/theme.js';
+import ButtonSurface from './ButtonSurface.js';
+import {SPACING} from '../assets/theme.js';
 
 const NavigationTile = ({label, icon, isDestructive = false, onPress}) => {
   const {colors} = useTheme();
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
+    <ButtonSurface
+      label={label}
       onPress={onPress}
       style={[styles.tile, {backgroundColor: colors.surface}]}>
       <View style={styles.content}>
@@ -23,12 +22,12 @@ const NavigationTile = ({label, icon, isDestructive = false, onPress}) => {
           {label}
         </AppText>
       </View>
-    </TouchableRipple>
+    </ButtonSurface>
   );
 };
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, justifyContent: 'center', borderRadius: CARD_RADIUS},
+  tile: {flexGrow: 1},
   content: {
     alignItems: 'center',
     gap: SPACING.tiny,

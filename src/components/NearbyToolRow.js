@@ -7,7 +7,7 @@ import ListRow from './ListRow.js';
 import PendingWriteBadge from './PendingWriteBadge.js';
 import RowAvatar from './RowAvatar.js';
 import {useFormatters} from '../hooks/useFormatters.js';
-import {MISSING_VALUE, joinDetails} from '../i18n/valueFormatters.js';
+import {MISSING_VALUE, describeTool} from '../i18n/valueFormatters.js';
 import {selectStationLabel} from '../redux/slices/toolRecordsSlice.js';
 
 const getSignalIcon = rssi => {
@@ -23,6 +23,7 @@ const getSignalIcon = rssi => {
 const NearbyToolRow = ({tool: {name, serial, rssi, lastSeenMs}, isChecked, onPress}) => {
   const {t, formatAge} = useFormatters();
   const stationLabel = useSelector(state => selectStationLabel(state, serial));
+  const {title, subtitle} = describeTool({serial, model: name, stationLabel});
   const checkboxIcon = isChecked ? 'check' : 'checkbox-blank-outline';
 
   return (
@@ -33,11 +34,8 @@ const NearbyToolRow = ({tool: {name, serial, rssi, lastSeenMs}, isChecked, onPre
           isFilled={isChecked}
         />
       }
-      title={stationLabel || serial || t('scan.unknownTool')}
-      details={[
-        joinDetails(stationLabel && serial, name),
-        t('scan.lastSeen', {age: formatAge(Date.now() - lastSeenMs)}),
-      ]}
+      title={title || t('scan.unknownTool')}
+      details={[subtitle, t('scan.lastSeen', {age: formatAge(Date.now() - lastSeenMs)})]}
       trailing={
         <View style={styles.signal}>
           <AppIcon icon={getSignalIcon(rssi)} tone="onSurface" />

@@ -1,12 +1,13 @@
 import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import AppIconButton from './AppIconButton.js';
 import AppText from './AppText.js';
-import {CARD_RADIUS, SPACING, TOUCH_TARGET_SIZE} from '../assets/theme.js';
+import ButtonSurface from './ButtonSurface.js';
+import {SPACING} from '../assets/theme.js';
 
 // The header does not scroll, so its text must leave room for the content.
 const MAX_FONT_SCALE = 1.3;
@@ -16,10 +17,8 @@ const HEADER_ICON_THEME = {colors: {onSurfaceDisabled: 'rgba(255, 255, 255, 0.45
 const TextAction = ({label, disabled, onPress}) => {
   const {colors} = useTheme();
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
+    <ButtonSurface
+      label={label}
       disabled={disabled}
       onPress={() => onPress()}
       style={[
@@ -30,7 +29,7 @@ const TextAction = ({label, disabled, onPress}) => {
       <AppText variant="labelLarge" tone="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
-    </TouchableRipple>
+    </ButtonSurface>
   );
 };
 
@@ -95,13 +94,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.tiny,
   },
   titles: {flex: 1, minHeight: 56, justifyContent: 'center'},
-  textAction: {
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.large,
-    borderRadius: CARD_RADIUS,
-  },
+  textAction: {paddingHorizontal: SPACING.large},
   disabled: {opacity: 0.5},
 });
 

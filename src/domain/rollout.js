@@ -10,7 +10,7 @@ export const createRolloutEntry = ({id, serial}) => ({
   status: 'waiting',
   plan: null,
   error: null,
-  // The snapshot of a write that this rollout left unfinished, with the tool locked.
+  // The snapshot of a write that this rollout left unfinished; the tool may be locked.
   snapshotId: null,
   verifiedAt: null,
 });
@@ -28,6 +28,6 @@ export const getComparisonStatus = plan => {
 /** A programmed or failed entry keeps its plan, which is the record of what was confirmed. */
 export const canCompareAgain = ({status}) => status !== 'programmed' && status !== 'failed';
 
-export const isLeftLocked = ({snapshotId}) => snapshotId !== null;
+export const hasUnfinishedWrite = ({snapshotId}) => snapshotId !== null;
 
 export const filterByStatus = (entries, status) => entries.filter(entry => entry.status === status);

@@ -4,7 +4,7 @@ import {computeRatio} from '../domain/calibration.js';
 import {formatIsoTimeWithOffset} from '../domain/dates.js';
 import {roundToDecimals} from '../domain/decimal.js';
 import {diffPsets} from '../domain/diff.js';
-import {isLeftLocked} from '../domain/rollout.js';
+import {hasUnfinishedWrite} from '../domain/rollout.js';
 import {QUANTITIES, convertFromNm} from '../domain/units.js';
 
 // 4 decimals keep the 0.001 Nm resolution in every unit.
@@ -196,10 +196,10 @@ export const createRolloutTable = ({t, csvDecimalMark}, {sourceName}, recordsByS
         recordsBySerial[serial]?.stationLabel,
         joinDetails(
           t(`rollout.statuses.${status}`),
-          isLeftLocked(entry) && t('rollout.statuses.locked'),
+          hasUnfinishedWrite(entry) && t('lock.unfinished'),
         ),
         // After an interrupted write the count is unknown.
-        isLeftLocked(entry) ? null : changedCount,
+        hasUnfinishedWrite(entry) ? null : changedCount,
         joinDetails(...slotNames),
         convertIsoTime(verifiedAt),
         sourceName,

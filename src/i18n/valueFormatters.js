@@ -13,6 +13,12 @@ const DURATION_UNITS = [
 /** Joins the parts of a one-line summary, leaving out empty ones. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** Returns a tool's `{title, subtitle}`. A `stationLabel` moves `serial` into the subtitle. */
+export const describeTool = ({serial, model, stationLabel}) => ({
+  title: stationLabel || serial,
+  subtitle: joinDetails(stationLabel && serial, model),
+});
+
 export const getDecimalMark = locale =>
   new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
 

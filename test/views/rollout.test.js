@@ -105,7 +105,7 @@ it('continues past tools that are out of range, incompatible, busy or disconnect
     'SP1 Unreachable 0',
     'SP2 Incompatible 0',
     'SP3 Failed 0',
-    'SP4 Failed · Locked',
+    'SP4 Failed · Unfinished write',
     'SP5 Programmed 2',
   ]);
 });

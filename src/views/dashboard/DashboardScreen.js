@@ -15,7 +15,7 @@ import ToolScreen from '../../components/ToolScreen.js';
 import {AppError} from '../../domain/appError.js';
 import {useOperation} from '../../hooks/useOperation.js';
 import {useStationLabelAction} from '../../hooks/useStationLabelAction.js';
-import {joinDetails} from '../../i18n/valueFormatters.js';
+import {describeTool} from '../../i18n/valueFormatters.js';
 import {
   selectConnectionStatus,
   selectIsWriting,
@@ -53,6 +53,7 @@ const DashboardScreen = ({route}) => {
   const status = useSelector(selectConnectionStatus);
   const serial = info?.serial ?? advertisedSerial;
   const stationLabel = useSelector(state => selectStationLabel(state, serial));
+  const {title, subtitle} = describeTool({serial, model: info?.model, stationLabel});
   const {labelAction, labelDialog} = useStationLabelAction(serial, operation);
 
   useEffect(
@@ -75,8 +76,8 @@ const DashboardScreen = ({route}) => {
 
   return (
     <ToolScreen
-      title={stationLabel || serial || t('scan.unknownTool')}
-      subtitle={joinDetails(stationLabel && serial, info?.model)}
+      title={title || t('scan.unknownTool')}
+      subtitle={subtitle}
       headerActions={[labelAction, identifyAction]}
       operation={operation}>
       {info ? (

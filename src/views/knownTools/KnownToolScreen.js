@@ -14,7 +14,7 @@ import {createBackupContent} from '../../domain/libraryItem.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {useOperation} from '../../hooks/useOperation.js';
 import {useStationLabelAction} from '../../hooks/useStationLabelAction.js';
-import {joinDetails} from '../../i18n/valueFormatters.js';
+import {describeTool} from '../../i18n/valueFormatters.js';
 import {selectIsWriting} from '../../redux/slices/connectionSlice.js';
 import {selectToolRecord} from '../../redux/slices/toolRecordsSlice.js';
 import {addLibraryItem} from '../../redux/thunks/libraryThunks.js';
@@ -65,8 +65,7 @@ const KnownToolScreen = ({route, navigation}) => {
 
   return (
     <Screen
-      title={stationLabel || serial}
-      subtitle={joinDetails(stationLabel && serial, info.model)}
+      {...describeTool({...info, stationLabel})}
       headerActions={[labelAction]}
       operation={operation}>
       <ScrollContent>

@@ -12,12 +12,27 @@ import Screen from '../../components/Screen.js';
 import {sortNewestFirst} from '../../domain/dates.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {useThunkData} from '../../hooks/useThunkData.js';
-import {joinDetails} from '../../i18n/valueFormatters.js';
+import {describeTool} from '../../i18n/valueFormatters.js';
 import {selectToolRecordsBySerial} from '../../redux/slices/toolRecordsSlice.js';
 import {loadToolRecords} from '../../redux/thunks/toolRecordThunks.js';
 
+const KnownToolRow = ({record: {info, stationLabel, lastSeen}, onPress}) => {
+  const {formatDateTime} = useFormatters();
+  const {title, subtitle} = describeTool({...info, stationLabel});
+  return (
+    <ListRow
+      leading={<RowAvatar icon="screw-machine-flat-top" />}
+      title={title}
+      details={[subtitle, formatDateTime(lastSeen)]}
+      trailing={<AppIcon icon="chevron-right" />}
+      onPress={onPress}>
+      <PendingWriteBadge serial={info.serial} />
+    </ListRow>
+  );
+};
+
 const KnownToolsScreen = ({navigation}) => {
-  const {t, formatDateTime} = useFormatters();
+  const {t} = useFormatters();
   const query = useThunkData(loadToolRecords);
   const records = Object.values(useSelector(selectToolRecordsBySerial));
 
@@ -27,15 +42,11 @@ const KnownToolsScreen = ({navigation}) => {
         isGrid
         items={sortNewestFirst(records, record => record.lastSeen)}
         getKey={record => record.info.serial}
-        renderItem={({info: {serial, model}, stationLabel, lastSeen}) => (
-          <ListRow
-            leading={<RowAvatar icon="screw-machine-flat-top" />}
-            title={stationLabel || serial}
-            details={[joinDetails(stationLabel && serial, model), formatDateTime(lastSeen)]}
-            trailing={<AppIcon icon="chevron-right" />}
-            onPress={() => navigation.navigate('KnownTool', {serial})}>
-            <PendingWriteBadge serial={serial} />
-          </ListRow>
+        renderItem={record => (
+          <KnownToolRow
+            record={record}
+            onPress={() => navigation.navigate('KnownTool', {serial: record.info.serial})}
+          />
         )}
         footer={<DamagedFilesNotice count={query.data?.damagedCount} />}
         emptyState={

@@ -7,7 +7,7 @@ import ItemList from '../../components/ItemList.js';
 import Notice from '../../components/Notice.js';
 import ProgressCard from '../../components/ProgressCard.js';
 import Screen from '../../components/Screen.js';
-import {filterByStatus, isLeftLocked} from '../../domain/rollout.js';
+import {filterByStatus, hasUnfinishedWrite} from '../../domain/rollout.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {useOperation} from '../../hooks/useOperation.js';
 import {createRolloutTable} from '../../i18n/csvTables.js';
@@ -40,15 +40,15 @@ const PassProgress = ({pass: {kind, serial, fraction}}) => {
 
 const RolloutNotices = ({rollout: {entries, pass, isOutdated}}) => {
   const {t} = useFormatters();
-  const lockedEntries = entries.filter(isLeftLocked);
+  const unfinishedEntries = entries.filter(hasUnfinishedWrite);
   const programmedEntries = filterByStatus(entries, 'programmed');
   return (
     <>
-      {lockedEntries.length > 0 && (
+      {unfinishedEntries.length > 0 && (
         <Notice
           tone="error"
           icon="lock-alert"
-          title={t('rollout.leftLocked', {serials: joinSerials(lockedEntries)})}
+          title={t('rollout.leftLocked', {serials: joinSerials(unfinishedEntries)})}
           message={t('rollout.leftLockedHint')}
         />
       )}
