@@ -9,6 +9,7 @@ import ItemList from './ItemList.js';
 import ListRow from './ListRow.js';
 import RowAvatar from './RowAvatar.js';
 import SearchField from './SearchField.js';
+import UnfinishedWriteBadge from './UnfinishedWriteBadge.js';
 import {filterByQuery} from '../domain/text.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 import {joinDetails} from '../i18n/valueFormatters.js';
@@ -47,10 +48,10 @@ const LibraryRow = ({summary, ...rowProps}) => {
           ? formatPsetSummary(pset)
           : joinDetails(typeLabel, t('psets.count', {count: psetCount})),
         joinDetails(toolModel, formatDateTime(isToolCopy ? createdAt : updatedAt)),
-        summary.wasLocked && t('lock.unfinished'),
       ]}
-      {...rowProps}
-    />
+      {...rowProps}>
+      {summary.wasLocked && <UnfinishedWriteBadge />}
+    </ListRow>
   );
 };
 

@@ -4,11 +4,11 @@ import {useSelector} from 'react-redux';
 import AppIcon from './AppIcon.js';
 import AppText from './AppText.js';
 import ListRow from './ListRow.js';
-import PendingWriteBadge from './PendingWriteBadge.js';
 import RowAvatar from './RowAvatar.js';
+import UnfinishedWriteBadge from './UnfinishedWriteBadge.js';
 import {useFormatters} from '../hooks/useFormatters.js';
 import {MISSING_VALUE, describeTool} from '../i18n/valueFormatters.js';
-import {selectStationLabel} from '../redux/slices/toolRecordsSlice.js';
+import {selectPendingWrite, selectStationLabel} from '../redux/slices/toolRecordsSlice.js';
 
 const getSignalIcon = rssi => {
   if (rssi === null) {
@@ -23,6 +23,7 @@ const getSignalIcon = rssi => {
 const NearbyToolRow = ({tool: {name, serial, rssi, lastSeenMs}, isChecked, onPress}) => {
   const {t, formatAge} = useFormatters();
   const stationLabel = useSelector(state => selectStationLabel(state, serial));
+  const pendingWrite = useSelector(state => selectPendingWrite(state, serial));
   const {title, subtitle} = describeTool({serial, model: name, stationLabel});
   const checkboxIcon = isChecked ? 'check' : 'checkbox-blank-outline';
 
@@ -46,7 +47,7 @@ const NearbyToolRow = ({tool: {name, serial, rssi, lastSeenMs}, isChecked, onPre
       }
       isChecked={isChecked}
       onPress={onPress}>
-      <PendingWriteBadge serial={serial} />
+      {pendingWrite && <UnfinishedWriteBadge />}
     </ListRow>
   );
 };

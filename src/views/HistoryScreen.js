@@ -12,7 +12,7 @@ import ItemList from '../components/ItemList.js';
 import QueryStatus from '../components/QueryStatus.js';
 import RecordScreen from '../components/RecordScreen.js';
 import SectionCard from '../components/SectionCard.js';
-import StatusBadge from '../components/StatusBadge.js';
+import UnfinishedWriteBadge from '../components/UnfinishedWriteBadge.js';
 import {filterHistoryBySlot} from '../domain/history.js';
 import {SLOTS} from '../domain/pset.js';
 import {useFormatters} from '../hooks/useFormatters.js';
@@ -37,7 +37,7 @@ const HistoryEntryCard = ({entry, slot, canUndo}) => {
       <AppText tone="secondary">
         {since ? t('history.between', {start: formatDateTime(since), end: time}) : time}
       </AppText>
-      {entry.isIncomplete && <StatusBadge tone="error" label={t('lock.unfinished')} />}
+      {entry.isIncomplete && <UnfinishedWriteBadge />}
       <ChangeList key={slot} changes={entry} />
       {canUndo && slotChanges.length > 0 && (
         <AppButton

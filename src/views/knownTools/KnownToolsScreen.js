@@ -5,10 +5,10 @@ import DamagedFilesNotice from '../../components/DamagedFilesNotice.js';
 import EmptyState from '../../components/EmptyState.js';
 import ItemList from '../../components/ItemList.js';
 import ListRow from '../../components/ListRow.js';
-import PendingWriteBadge from '../../components/PendingWriteBadge.js';
 import QueryStatus from '../../components/QueryStatus.js';
 import RowAvatar from '../../components/RowAvatar.js';
 import Screen from '../../components/Screen.js';
+import UnfinishedWriteBadge from '../../components/UnfinishedWriteBadge.js';
 import {sortNewestFirst} from '../../domain/dates.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {useThunkData} from '../../hooks/useThunkData.js';
@@ -16,7 +16,7 @@ import {describeTool} from '../../i18n/valueFormatters.js';
 import {selectToolRecordsBySerial} from '../../redux/slices/toolRecordsSlice.js';
 import {loadToolRecords} from '../../redux/thunks/toolRecordThunks.js';
 
-const KnownToolRow = ({record: {info, stationLabel, lastSeen}, onPress}) => {
+const KnownToolRow = ({record: {info, stationLabel, lastSeen, pendingWrite}, onPress}) => {
   const {formatDateTime} = useFormatters();
   const {title, subtitle} = describeTool({...info, stationLabel});
   return (
@@ -26,7 +26,7 @@ const KnownToolRow = ({record: {info, stationLabel, lastSeen}, onPress}) => {
       details={[subtitle, formatDateTime(lastSeen)]}
       trailing={<AppIcon icon="chevron-right" />}
       onPress={onPress}>
-      <PendingWriteBadge serial={info.serial} />
+      {pendingWrite && <UnfinishedWriteBadge />}
     </ListRow>
   );
 };
